@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { MAX_DOSES_PER_DAY, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits.js';
+import { DOSE_UNIT_LABELS } from '../constants/options.js';
+import {
+	areDaysOrdered,
+	createEnumSchema,
+	createOptionalTextSchema,
+	createRequiredTextSchema,
+	daySchema,
+	hasUniqueItems,
+	idSchema,
+	timeOfDaySchema,
+} from './fields.js';
+import { acceptTypedNumber, createIntegerSchema } from './typedNumber.js';
+
+const AMOUNT_MESSAGE = 'Enter an amount above zero.';
+
+export const doseAmountSchema = z.number(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE);
+export const doseUnitSchema = createEnumSchema(DOSE_UNIT_LABELS, 'Choose a unit.');
+
+export const medicationSchema = z
+	.object({
+		animalId: idSchema,
+		name: createRequiredTextSchema(MAX_TITLE_LENGTH, 'Enter the medicine’s name.'),
+		doseAmount: acceptTypedNumber(doseAmountSchema, { allowsThousandths: true }),
+		doseUnit: doseUnitSchema,
+		dosesPerDay: acceptTypedNumber(
+			createIntegerSchema(1, MAX_DOSES_PER_DAY, `Enter 1 to ${MAX_DOSES_PER_DAY} doses a day.`),
+		),
+		times: z
+			.array(timeOfDaySchema)
+			.max(MAX_DOSES_PER_DAY)
+			.refine(hasUniqueItems, 'Give each dose a different time.'),
+		startDate: daySchema,
+		endDate: daySchema.nullish(),
+		note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+	})
+	.refine((medication) => medication.times.length === medication.dosesPerDay, {
+		path: ['times'],
+		error: 'Choose one time for each dose.',
+	})
+	.refine((medication) => areDaysOrdered(medication.startDate, medication.endDate), {
+		path: ['endDate'],
+		error: 'The end date can’t be before the start date.',
+	});

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits.js';
+import { REMINDER_KIND_LABELS, REMINDER_REPEAT_LABELS } from '../constants/options.js';
+import { createEnumSchema, createRequiredTextSchema, idSchema, instantSchema } from './fields.js';
+
+// A generated title joins a source's title to an animal's name.
+const MAX_REMINDER_TITLE_LENGTH = MAX_TITLE_LENGTH + 2 * MAX_NAME_LENGTH;
+
+export const reminderSchema = z.object({
+	kind: createEnumSchema(REMINDER_KIND_LABELS, 'Choose a kind of reminder.'),
+	sourceId: idSchema.nullish(),
+	title: createRequiredTextSchema(MAX_REMINDER_TITLE_LENGTH, 'Enter a title.'),
+	fireAt: instantSchema,
+	repeat: createEnumSchema(REMINDER_REPEAT_LABELS, 'Choose once or every day.'),
+	done: z.boolean(),
+});
