@@ -1,27 +1,35 @@
 import { indexById } from '../lib/collections.js';
 import { UserFacingError } from '../lib/errors.js';
 import { validateRecord } from '../schemas/record.js';
-import { getParentId, isFinalTombstone, RECORD_TYPES } from '../schemas/recordTypes.js';
+import {
+	getParentId,
+	getPhotoKeys,
+	isFinalTombstone,
+	RECORD_TYPES,
+} from '../schemas/recordTypes.js';
 import { getLocalValue } from './localValues.js';
+import { enqueueEdits } from './pendingEdits.js';
+import { setPhotoState } from './photos.js';
 import { listStoredRecords } from './recordReads.js';
-import { cascadeDeletes, describeChange, upsertRecords } from './recordWrites.js';
+import { writeRecords } from './recordWrites.js';
 
-function mergeEdit(edit, storedRecord, correctedTime) {
-	const earliestTime = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : 0;
-	const { record, error } = validateRecord({
-		...storedRecord,
-		deleted: false,
-		...edit,
-		updatedAt: new Date(Math.max(correctedTime, earliestTime)).toISOString(),
-	});
-	if (!error) return record;
-	if (storedRecord?.deleted) throw createDeletedError(storedRecord);
-	throw new UserFacingError(error.message, { cause: error });
+/** Returns the later of `time` and 1 ms after every instant in `previousVersions`. */
+export function createUpdatedAt(time, previousVersions) {
+	const earliestTimes = previousVersions.map((updatedAt) => Date.parse(updatedAt) + 1);
+	return new Date(Math.max(time, ...earliestTimes)).toISOString();
 }
 
 function createDeletedError(tombstone) {
 	const [noun] = RECORD_TYPES[tombstone.type].nouns;
 	return new UserFacingError(`This ${noun} has been deleted, so the change can’t be saved.`);
+}
+
+function mergeEdit(edit, storedRecord, correctedTime) {
+	const updatedAt = createUpdatedAt(correctedTime, storedRecord ? [storedRecord.updatedAt] : []);
+	const { record, error } = validateRecord({ ...storedRecord, deleted: false, ...edit, updatedAt });
+	if (!error) return record;
+	if (storedRecord?.deleted) throw createDeletedError(storedRecord);
+	throw new UserFacingError(error.message, { cause: error });
 }
 
 async function assertNoFinalTombstone(scope, records) {
@@ -33,23 +41,27 @@ async function assertNoFinalTombstone(scope, records) {
 }
 
 /**
- * Merges each of `edits` (`{ type, id, ...fields }`) into its stored record, validates and writes the
- * results, and queues them for push. An edit with `deleted: true` writes a tombstone.
+ * Merges each of `edits` (`{ type, id, ...fields }`) into its stored record, then validates, writes,
+ * queues and returns the results. An edit with `deleted: true` writes a tombstone.
  */
-export async function applyLocalEdits(scope, edits, currentTime) {
-	const ids = edits.map((edit) => edit.id);
-	const storedRecords = await listStoredRecords(scope, ids);
-	const storedById = indexById(storedRecords);
-	const correctedTime = currentTime + ((await getLocalValue(scope, 'clockOffsetMs')) ?? 0);
-	const records = edits.map((edit) => mergeEdit(edit, storedById.get(edit.id), correctedTime));
-
-	await assertNoFinalTombstone(scope, records);
-	await upsertRecords(scope, records);
-	await scope.connection.runAsync(
-		'INSERT OR REPLACE INTO pending_edits (owner_id, record_id) SELECT ?, value FROM json_each(?)',
-		[scope.ownerId, JSON.stringify(ids)],
+export async function applyLocalEdits(scope, edits) {
+	const storedById = indexById(
+		await listStoredRecords(
+			scope,
+			edits.map((edit) => edit.id),
+		),
 	);
-	const cascadedChanges = await cascadeDeletes(scope, records);
-	const changes = [...storedRecords, ...records].map(describeChange).concat(cascadedChanges);
-	return { records, changes };
+	const correctedTime = scope.currentTime + ((await getLocalValue(scope, 'clockOffsetMs')) ?? 0);
+	const records = edits.map((edit) => mergeEdit(edit, storedById.get(edit.id), correctedTime));
+	await assertNoFinalTombstone(scope, records);
+
+	await enqueueEdits(
+		scope,
+		records.map(({ id }) => [id, storedById.get(id)?.updatedAt]),
+	);
+	await writeRecords(scope, records);
+	const keys = records.flatMap(getPhotoKeys);
+	if (keys.length > 0) await setPhotoState(scope, { keys, fromState: 'draft', state: 'waiting' });
+	scope.reportChange('localEdit');
+	return records;
 }

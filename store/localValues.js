@@ -9,9 +9,10 @@ export async function getLocalValue({ connection, ownerId }, name) {
 	return row ? JSON.parse(row.value) : null;
 }
 
-export async function setLocalValue({ connection, ownerId }, name, value) {
-	await connection.runAsync(
+export async function setLocalValue(scope, name, value) {
+	await scope.connection.runAsync(
 		'INSERT OR REPLACE INTO local_values (owner_id, name, value) VALUES (?, ?, ?)',
-		[ownerId, name, JSON.stringify(value)],
+		[scope.ownerId, name, JSON.stringify(value)],
 	);
+	scope.reportChange(name);
 }

@@ -1,37 +1,55 @@
 import { applyLocalEdits } from './localEdits.js';
-import { setLocalValue } from './localValues.js';
 
-/** Gives access to the local data of one owner. `getCurrentTime` returns epoch milliseconds. */
+const OWNER_TABLES = ['records', 'pending_edits', 'photos', 'local_values'];
+
+/**
+ * Gives access to the local data of one owner. The other functions in `store/` take the `scope` that
+ * `runQuery` and `runTransaction` pass to their `operation`.
+ *
+ * A write reports a topic: a record type, a local value's name, `pendingEdit`, `photo` or `localEdit`.
+ * After the commit, listeners receive a Map from each topic to its Set of changed parent ids, in
+ * which `null` stands for any parent.
+ */
 export function createOwnerStore({ database, ownerId, getCurrentTime }) {
 	const listeners = new Set();
 
-	/** Calls `operation(scope)`, where `scope` is the first argument of every function in `store/`. */
 	function runQuery(operation) {
-		return database.runQuery((connection) => operation({ connection, ownerId }));
-	}
-
-	function runTransaction(operation) {
-		return database.runTransaction((connection) => operation({ connection, ownerId }));
-	}
-
-	/** Saves all of `edits` or none, and returns the saved records. See `applyLocalEdits`. */
-	async function saveRecords(edits) {
-		const { records, changes } = await runTransaction((scope) =>
-			applyLocalEdits(scope, edits, getCurrentTime()),
+		return database.runQuery((connection) =>
+			operation({ connection, ownerId, currentTime: getCurrentTime() }),
 		);
-		listeners.forEach((listener) => listener({ changes, isLocal: true }));
-		return records;
 	}
 
-	function saveLocalValue(name, value) {
-		return runQuery((scope) => setLocalValue(scope, name, value));
+	async function runTransaction(operation) {
+		const changes = new Map();
+		function reportChange(topic, parentId = null) {
+			changes.set(topic, (changes.get(topic) ?? new Set()).add(parentId));
+		}
+		const result = await database.runTransaction((connection) =>
+			operation({ connection, ownerId, currentTime: getCurrentTime(), reportChange }),
+		);
+		listeners.forEach((listener) => listener(changes));
+		return result;
 	}
 
-	/** Calls `listener({ changes: [{ id, type, parentId }], isLocal })` after each commit of records. */
+	/** Saves all of `edits` or none. See `applyLocalEdits`. */
+	function saveRecords(edits) {
+		return runTransaction((scope) => applyLocalEdits(scope, edits));
+	}
+
 	function subscribeToChanges(listener) {
 		listeners.add(listener);
 		return () => listeners.delete(listener);
 	}
 
-	return { ownerId, runQuery, saveRecords, saveLocalValue, subscribeToChanges };
+	async function eraseData() {
+		await database.runTransaction(async (connection) => {
+			for (const table of OWNER_TABLES) {
+				await connection.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
+			}
+		});
+		// Deleted rows stay readable in the file's free pages until it is rebuilt.
+		await database.runQuery((connection) => connection.execAsync('VACUUM'));
+	}
+
+	return { runQuery, runTransaction, saveRecords, subscribeToChanges, eraseData };
 }

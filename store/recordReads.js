@@ -1,5 +1,3 @@
-// Each function takes a `scope` of `{ connection, ownerId }`.
-
 /** Aggregates the `body` column in SQLite, because one string crosses the bridge faster than rows. */
 export async function selectRecords({ connection }, sql, parameters) {
 	const [{ bodies }] = await connection.getAllAsync(

@@ -1,50 +1,49 @@
-import { getParentId, getRecordDate, isFinalTombstone } from '../schemas/recordTypes.js';
+import {
+	getParentId,
+	getPhotoKeys,
+	getRecordDate,
+	isFinalTombstone,
+} from '../schemas/recordTypes.js';
+import { clearEdits } from './pendingEdits.js';
 import { listDescendants } from './recordReads.js';
 
 function createRow(record) {
+	const photoKeys = getPhotoKeys(record);
 	return [
 		record.id,
 		record.type,
 		getParentId(record),
 		getRecordDate(record),
-		record.updatedAt,
 		record.deleted ? 1 : 0,
-		JSON.stringify(record),
+		photoKeys.length > 0 ? photoKeys : null,
+		record,
 	];
 }
 
-/** Describes a written record to the store's subscribers. */
-export function describeChange(record) {
-	return { id: record.id, type: record.type, parentId: getParentId(record) };
-}
-
-/** Inserts or replaces `records` in one statement; a statement per row costs about 1 ms each. */
-export async function upsertRecords({ connection, ownerId }, records) {
-	await connection.runAsync(
-		`INSERT OR REPLACE INTO records (owner_id, id, type, parent_id, date, updated_at, deleted, body)
-		SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-		FROM json_each(?)`,
-		[ownerId, JSON.stringify(records.map(createRow))],
-	);
-}
-
-/**
- * Removes the descendants of the final tombstones among `records`, and returns them as changes.
- * They need no tombstones of their own, because the server runs the same cascade.
- */
-export async function cascadeDeletes(scope, records) {
-	const rootIds = records.filter(isFinalTombstone).map((record) => record.id);
-	if (rootIds.length === 0) return [];
-
+/** Descendants need no tombstones of their own, because the server runs the same cascade. */
+async function deleteDescendants(scope, rootIds) {
 	const descendants = await listDescendants(scope, rootIds);
-	const parameters = [scope.ownerId, JSON.stringify(descendants.map(({ id }) => id))];
+	const ids = descendants.map((descendant) => descendant.id);
 	await scope.connection.runAsync(
 		'DELETE FROM records WHERE owner_id = ? AND id IN (SELECT value FROM json_each(?))',
-		parameters,
+		[scope.ownerId, JSON.stringify(ids)],
 	);
+	await clearEdits(scope, ids);
+	descendants.forEach(({ type, parentId }) => scope.reportChange(type, parentId));
+}
+
+/** Inserts or replaces `records`, and cascades their final tombstones. */
+export async function writeRecords(scope, records) {
+	if (records.length === 0) return;
+	// One statement for the batch: a statement per row costs about 1 ms each.
 	await scope.connection.runAsync(
-		'DELETE FROM pending_edits WHERE owner_id = ? AND record_id IN (SELECT value FROM json_each(?))',
-		parameters,
+		`INSERT OR REPLACE INTO records (owner_id, id, type, parent_id, date, deleted, photo_keys, body)
+		SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
+		FROM json_each(?)`,
+		[scope.ownerId, JSON.stringify(records.map(createRow))],
 	);
-	return descendants;
+	records.forEach((record) => scope.reportChange(record.type, getParentId(record)));
+
+	const deletedParentIds = records.filter(isFinalTombstone).map((record) => record.id);
+	if (deletedParentIds.length > 0) await deleteDescendants(scope, deletedParentIds);
 }

@@ -1,0 +1,70 @@
+/**
+ * Holds the signed-in session, `{ accessToken, refreshToken, owner }` or `null`, and persists it in
+ * `tokenStorage`. `sendRequest(config)` resolves to the response body or rejects with an ApiError.
+ */
+export function createSessionManager({ tokenStorage, sendRequest }) {
+	const listeners = new Set();
+	let session = null;
+	let refreshPromise = null;
+
+	async function loadSession() {
+		session = await tokenStorage.loadSession();
+	}
+
+	async function setSession(nextSession) {
+		await tokenStorage.saveSession(nextSession);
+		session = nextSession;
+		listeners.forEach((listener) => listener());
+	}
+
+	async function refreshTokens() {
+		const expiredSession = session;
+		try {
+			const { accessToken, refreshToken } = await sendRequest({
+				method: 'post',
+				url: '/auth/refresh',
+				data: { refreshToken: expiredSession.refreshToken },
+			});
+			if (session === expiredSession) await setSession({ ...session, accessToken, refreshToken });
+		} catch (error) {
+			// Only the API's own refusal ends the session: never a network error, a 5xx or a proxy's 401.
+			if (error.code === 'unauthorized' && session === expiredSession) await setSession(null);
+			throw error;
+		} finally {
+			refreshPromise = null;
+		}
+	}
+
+	/** Sends the request as `ownerId`, so that one owner's data never travels with another's token. */
+	function sendWithToken(ownerId, config) {
+		if (session?.owner.id !== ownerId) throw new Error(`Owner ${ownerId} is not signed in.`);
+		const headers = { ...config.headers, Authorization: `Bearer ${session.accessToken}` };
+		return sendRequest({ ...config, headers });
+	}
+
+	/** On a 401, refreshes once and retries. Concurrent requests share the refresh. */
+	async function sendAuthorizedRequest(ownerId, config) {
+		const requestSession = session;
+		try {
+			return await sendWithToken(ownerId, config);
+		} catch (error) {
+			if (error.status !== 401) throw error;
+		}
+		if (session === requestSession) {
+			refreshPromise ??= refreshTokens();
+			await refreshPromise;
+		}
+		return sendWithToken(ownerId, config);
+	}
+
+	function getOwner() {
+		return session?.owner ?? null;
+	}
+
+	function subscribeToOwner(listener) {
+		listeners.add(listener);
+		return () => listeners.delete(listener);
+	}
+
+	return { loadSession, setSession, getOwner, subscribeToOwner, sendAuthorizedRequest };
+}

@@ -1,0 +1,31 @@
+// Published only as ES modules, Flow or JSX, so Jest has to transform them.
+const TRANSFORMED_PACKAGES = [
+	'@?expo',
+	'@?react-native',
+	'@rn-primitives',
+	'd3-',
+	'internmap',
+	'jest-expo',
+	'lucide-react-native',
+	'nativewind',
+	'p-limit',
+	'standard-navigation',
+	'yocto-queue',
+];
+
+function createProject(platform) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
+		moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+		transform: { '\\.mjs$': 'babel-jest' },
+		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+	};
+}
+
+export default {
+	watchman: false,
+	testTimeout: 180_000,
+	projects: [createProject('ios'), createProject('android')],
+};

@@ -1,0 +1,24 @@
+import { MAX_PUSH_RECORDS } from '../../constants/limits.js';
+import { HttpError } from '../httpError.js';
+import { deleteUnreferencedPhotos, filterMissingKeys } from './photos.js';
+import { mergePushedRecords } from './pushMerge.js';
+
+/** Returns the response body of `POST /sync/push`. */
+export async function pushRecords(account, inputs, currentTime) {
+	if (inputs.length > MAX_PUSH_RECORDS) {
+		throw new HttpError(
+			413,
+			'batch_too_large',
+			`records has ${inputs.length} items; the limit is ${MAX_PUSH_RECORDS}.`,
+		);
+	}
+	const merge = await mergePushedRecords(account.repository, inputs, currentTime);
+	await deleteUnreferencedPhotos(account, merge.obsoletePhotoKeys);
+	return {
+		results: merge.results,
+		// A winning edit can reference a photo that a concurrent edit removed; its phone uploads it again.
+		missingPhotoKeys: await filterMissingKeys(account, merge.savedPhotoKeys),
+		latestCursor: new Date(account.repository.getLatestStamp()).toISOString(),
+		serverTime: new Date(currentTime).toISOString(),
+	};
+}
