@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 // A directory may import only from the directories listed before it.
@@ -38,6 +38,13 @@ export default defineConfig([
 		settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
 		rules: {
 			'import/no-restricted-paths': ['error', { zones: importZones }],
+			'import/order': [
+				'error',
+				{
+					alphabetize: { order: 'asc', caseInsensitive: true },
+					groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+				},
+			],
 			'no-nested-ternary': 'error',
 			'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
 			// Their barrel files nearly double the bundle.

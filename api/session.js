@@ -1,20 +1,23 @@
+import { createObservable } from '../lib/observable.js';
+
 /**
  * Holds the signed-in session, `{ accessToken, refreshToken, owner }` or `null`, and persists it in
  * `tokenStorage`. `sendRequest(config)` resolves to the response body or rejects with an ApiError.
  */
 export function createSessionManager({ tokenStorage, sendRequest }) {
-	const listeners = new Set();
+	const owner = createObservable(null);
 	let session = null;
 	let refreshPromise = null;
 
 	async function loadSession() {
 		session = await tokenStorage.loadSession();
+		owner.setValue(session?.owner ?? null);
 	}
 
 	async function setSession(nextSession) {
 		await tokenStorage.saveSession(nextSession);
 		session = nextSession;
-		listeners.forEach((listener) => listener());
+		owner.setValue(session?.owner ?? null);
 	}
 
 	async function refreshTokens() {
@@ -57,14 +60,11 @@ export function createSessionManager({ tokenStorage, sendRequest }) {
 		return sendWithToken(ownerId, config);
 	}
 
-	function getOwner() {
-		return session?.owner ?? null;
-	}
-
-	function subscribeToOwner(listener) {
-		listeners.add(listener);
-		return () => listeners.delete(listener);
-	}
-
-	return { loadSession, setSession, getOwner, subscribeToOwner, sendAuthorizedRequest };
+	return {
+		loadSession,
+		setSession,
+		getOwner: owner.getValue,
+		subscribeToOwner: owner.subscribe,
+		sendAuthorizedRequest,
+	};
 }

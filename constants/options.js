@@ -65,3 +65,19 @@ export const COMMON_BREEDS = [
 	'Baldwin',
 	'Mixed',
 ];
+
+export const COMMON_SIGNS = [
+	'Not eating',
+	'Sneezing',
+	'Diarrhoea',
+	'Limping',
+	'Fewer droppings',
+	'Noisy breathing',
+	'Hunched and quiet',
+	'Crusty eyes',
+	'Scratching',
+	'Hair loss',
+	'Drooling',
+	'Blood in urine',
+	'Lump',
+];

@@ -40,9 +40,9 @@ export const PALETTES = {
 
 export const FACE_COLOURS = {
 	blaze: '#FFFAF2',
-	ear: '#B9807A',
-	innerEar: '#D9A39B',
-	eye: '#241A17',
+	ears: '#BC837D',
+	eyes: '#241A17',
+	highlights: '#FFFFFF',
 	nose: '#DE8A8A',
 	mouth: '#8A5A52',
 };

@@ -1,4 +1,5 @@
 import {
+	addDays,
 	countDaysBetween,
 	getLocalDay,
 	getLocalTimeOfDay,
@@ -14,12 +15,15 @@ const FORMAT_OPTIONS = {
 	month: { month: 'short' },
 	monthYear: { month: 'long', year: 'numeric' },
 	shortMonthYear: { month: 'short', year: 'numeric' },
+	hour: { hour: 'numeric' },
 	time: { timeStyle: 'short' },
 	weekday: { weekday: 'long' },
 	shortWeekday: { weekday: 'short' },
 };
 
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const REFERENCE_SUNDAY = '2023-01-01';
 
 const formatters = {};
 
@@ -50,9 +54,14 @@ export function formatRelativeDay(day, today) {
 	return RELATIVE_DAY_LABELS[countDaysBetween(today, day)] ?? formatDay(day, today);
 }
 
-export function formatTimeOfDay(timeOfDay) {
+/** 0 is Sunday. */
+export function formatWeekday(weekday, formatName = 'weekday') {
+	return formatDayAs(addDays(REFERENCE_SUNDAY, weekday), formatName);
+}
+
+export function formatTimeOfDay(timeOfDay, formatName = 'time') {
 	const { hours, minutes } = parseTimeOfDay(timeOfDay);
-	return formatWallClock(Date.UTC(2000, 0, 1, hours, minutes), 'time');
+	return formatWallClock(Date.UTC(2000, 0, 1, hours, minutes), formatName);
 }
 
 export function formatInstantTime(instant) {

@@ -2,7 +2,8 @@
 // an ISO string, a Date or epoch milliseconds. Conversions between them use the local time zone.
 
 export const MS_PER_MINUTE = 60 * 1000;
-export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MINUTES_PER_DAY = 24 * 60;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 function padNumber(value, width = 2) {
 	return String(value).padStart(width, '0');
@@ -64,4 +65,18 @@ export function countDaysBetween(fromDay, toDay) {
 /** 0 is Sunday. */
 export function getWeekday(day) {
 	return createLocalDate(day).getDay();
+}
+
+export function getMinuteOfDay(timeOfDay) {
+	const { hours, minutes } = parseTimeOfDay(timeOfDay);
+	return hours * 60 + minutes;
+}
+
+/** Stays within the day: the result is clamped to 00:00 and 23:59. */
+export function shiftTimeOfDay(timeOfDay, minuteCount) {
+	const minuteOfDay = Math.min(
+		Math.max(getMinuteOfDay(timeOfDay) + minuteCount, 0),
+		MINUTES_PER_DAY - 1,
+	);
+	return createTimeOfDay(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
 }

@@ -23,6 +23,9 @@ export const animalSchema = z
 		groupId: idSchema.nullish(),
 		motherId: idSchema.nullish(),
 		fatherId: idSchema.nullish(),
+		// When each parent was chosen. If two phones create a cycle, its newest link is ignored.
+		motherLinkedAt: instantSchema.nullish(),
+		fatherLinkedAt: instantSchema.nullish(),
 		photoKey: photoKeySchema.nullish(),
 		notes: createOptionalTextSchema(MAX_NOTE_LENGTH),
 		status: createEnumSchema(ANIMAL_STATUS_LABELS, 'Choose a status.'),

@@ -18,6 +18,16 @@ const AMOUNT_MESSAGE = 'Enter an amount above zero.';
 export const doseAmountSchema = z.number(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE);
 export const doseUnitSchema = createEnumSchema(DOSE_UNIT_LABELS, 'Choose a unit.');
 
+const slotsSchema = z.array(z.int().positive()).max(MAX_DOSES_PER_DAY).nullish();
+
+const pastScheduleSchema = z.looseObject({
+	lastDay: daySchema,
+	doseAmount: doseAmountSchema,
+	doseUnit: doseUnitSchema,
+	times: z.array(timeOfDaySchema).max(MAX_DOSES_PER_DAY),
+	slots: slotsSchema,
+});
+
 export const medicationSchema = z
 	.object({
 		animalId: idSchema,
@@ -34,6 +44,11 @@ export const medicationSchema = z
 		startDate: daySchema,
 		endDate: daySchema.nullish(),
 		note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+		// The slot of each of `times`, which it keeps when other times change. By default 1, 2, 3…
+		slots: slotsSchema,
+		highestSlot: z.int().positive().nullish(),
+		// What applied before each change of dose or times, oldest first.
+		pastSchedules: z.array(pastScheduleSchema).nullish(),
 	})
 	.refine((medication) => medication.times.length === medication.dosesPerDay, {
 		path: ['times'],

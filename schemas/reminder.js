@@ -1,10 +1,19 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits.js';
 import { REMINDER_KIND_LABELS, REMINDER_REPEAT_LABELS } from '../constants/options.js';
-import { createEnumSchema, createRequiredTextSchema, idSchema, instantSchema } from './fields.js';
+import {
+	createEnumSchema,
+	createRequiredTextSchema,
+	createOptionalTextSchema,
+	daySchema,
+	idSchema,
+	instantSchema,
+	timeOfDaySchema,
+} from './fields.js';
 
 // A generated title joins a source's title to an animal's name.
 const MAX_REMINDER_TITLE_LENGTH = MAX_TITLE_LENGTH + 2 * MAX_NAME_LENGTH;
+const MAX_OFFSET_DAYS = 36_500;
 
 export const reminderSchema = z.object({
 	kind: createEnumSchema(REMINDER_KIND_LABELS, 'Choose a kind of reminder.'),
@@ -13,4 +22,13 @@ export const reminderSchema = z.object({
 	fireAt: instantSchema,
 	repeat: createEnumSchema(REMINDER_REPEAT_LABELS, 'Choose once or every day.'),
 	done: z.boolean(),
+	// A daily custom reminder: its wall-clock time, and the last day on which it was marked done.
+	time: timeOfDaySchema.nullish(),
+	doneDay: daySchema.nullish(),
+	// A reminder with a source is stored only as the owner's changes to what the source implies.
+	sourceTitle: createOptionalTextSchema(MAX_REMINDER_TITLE_LENGTH),
+	sourceDay: daySchema.nullish(),
+	offsetDays: z.int().min(-MAX_OFFSET_DAYS).max(MAX_OFFSET_DAYS).nullish(),
+	offsetMinutes: z.int().nullish(),
+	dismissed: z.boolean().nullish(),
 });

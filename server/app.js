@@ -17,6 +17,10 @@ const LOG_SERIALIZERS = {
 	res: ({ statusCode }) => ({ statusCode }),
 };
 
+function getLogLevel(_request, response) {
+	return response.statusCode >= 500 ? 'error' : 'info';
+}
+
 function disableCaching(_request, response, next) {
 	response.set('Cache-Control', 'no-store');
 	next();
@@ -46,7 +50,7 @@ export function createApp({
 		.set('trust proxy', trustedProxyCount)
 		.set('etag', false)
 		.use(
-			pinoHttp({ logger, serializers: LOG_SERIALIZERS }),
+			pinoHttp({ logger, serializers: LOG_SERIALIZERS, customLogLevel: getLogLevel }),
 			helmet(),
 			compression(),
 			disableCaching,

@@ -1,3 +1,4 @@
+import { createObservable } from '../lib/observable.js';
 import { applyLocalEdits } from './localEdits.js';
 
 const OWNER_TABLES = ['records', 'pending_edits', 'photos', 'local_values'];
@@ -11,7 +12,7 @@ const OWNER_TABLES = ['records', 'pending_edits', 'photos', 'local_values'];
  * which `null` stands for any parent.
  */
 export function createOwnerStore({ database, ownerId, getCurrentTime }) {
-	const listeners = new Set();
+	const committedChanges = createObservable(null);
 
 	function runQuery(operation) {
 		return database.runQuery((connection) =>
@@ -27,18 +28,13 @@ export function createOwnerStore({ database, ownerId, getCurrentTime }) {
 		const result = await database.runTransaction((connection) =>
 			operation({ connection, ownerId, currentTime: getCurrentTime(), reportChange }),
 		);
-		listeners.forEach((listener) => listener(changes));
+		committedChanges.setValue(changes);
 		return result;
 	}
 
 	/** Saves all of `edits` or none. See `applyLocalEdits`. */
 	function saveRecords(edits) {
 		return runTransaction((scope) => applyLocalEdits(scope, edits));
-	}
-
-	function subscribeToChanges(listener) {
-		listeners.add(listener);
-		return () => listeners.delete(listener);
 	}
 
 	async function eraseData() {
@@ -51,5 +47,11 @@ export function createOwnerStore({ database, ownerId, getCurrentTime }) {
 		await database.runQuery((connection) => connection.execAsync('VACUUM'));
 	}
 
-	return { runQuery, runTransaction, saveRecords, subscribeToChanges, eraseData };
+	return {
+		runQuery,
+		runTransaction,
+		saveRecords,
+		subscribeToChanges: committedChanges.subscribe,
+		eraseData,
+	};
 }

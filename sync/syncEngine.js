@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { createObservable } from '../lib/observable.js';
 import { requeueEdits } from '../store/pendingEdits.js';
 import { setPhotoState } from '../store/photos.js';
 import { syncPhotos } from './photoSync.js';
@@ -17,8 +18,7 @@ function getRetryDelay(failureCount) {
 /** Decides when to sync, runs one operation at a time, and publishes `{ isRunning, error, downloadedCount }`. */
 export function createSyncEngine({ store, backend, photoStorage }) {
 	const enqueue = pLimit(1);
-	const listeners = new Set();
-	let status = { isRunning: false, error: null, downloadedCount: 0 };
+	const status = createObservable({ isRunning: false, error: null, downloadedCount: 0 });
 	let failureCount = 0;
 	let rateLimitEndTime = 0;
 	let timeoutId;
@@ -37,8 +37,7 @@ export function createSyncEngine({ store, backend, photoStorage }) {
 	}
 
 	function updateStatus(fields) {
-		status = { ...status, ...fields };
-		listeners.forEach((listener) => listener());
+		status.setValue({ ...status.getValue(), ...fields });
 	}
 
 	function runOperation(syncOperation) {
@@ -109,18 +108,12 @@ export function createSyncEngine({ store, backend, photoStorage }) {
 		await enqueue(() => {});
 	}
 
-	function subscribeToStatus(listener) {
-		listeners.add(listener);
-		return () => listeners.delete(listener);
-	}
-
 	return {
 		startSync,
 		stopSync,
 		scheduleSync,
 		backUpNow,
 		restoreBackup,
-		getStatus: () => status,
-		subscribeToStatus,
+		status,
 	};
 }

@@ -65,7 +65,7 @@ test('saves an edit while a slow request is in flight', async () => {
 	engine.scheduleSync();
 	await jest.advanceTimersByTimeAsync(1000);
 	await phone.saveRecords(createRecord('animal'));
-	expect(engine.getStatus().isRunning).toBe(true);
+	expect(engine.status.getValue().isRunning).toBe(true);
 });
 
 test('sends nothing after it is stopped', async () => {

@@ -1,0 +1,105 @@
+import { createRange } from '../collections.js';
+import { formatDay } from '../dateFormat.js';
+import { addDays, createTimeOfDay, getLocalDay, MINUTES_PER_DAY } from '../dates.js';
+import { isArchived } from '../herd/animalFacts.js';
+import { formatCount, formatNumber } from '../textFormat.js';
+
+// Indexed by doses per day. An earlier start keeps the last dose before midnight.
+const FIRST_DOSE_HOURS = { 1: 8, 2: 8, 3: 7, 4: 5, 5: 4, 6: 3 };
+
+export function createEvenlySpacedTimes(dosesPerDay) {
+	return Array.from({ length: dosesPerDay }, (_, index) => {
+		const minuteOfDay =
+			FIRST_DOSE_HOURS[dosesPerDay] * 60 + (index * MINUTES_PER_DAY) / dosesPerDay;
+		return createTimeOfDay(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
+	});
+}
+
+/** Returns `upcoming`, `active` or `finished`. Both ends of the course are inclusive. */
+export function getCourseStatus({ startDate, endDate }, day) {
+	if (endDate && day > endDate) return 'finished';
+	return day < startDate ? 'upcoming' : 'active';
+}
+
+/** An archived animal's course ends the day before archiving, so that no dose counts as missed. */
+export function limitCourseToAnimal(medication, animal) {
+	if (!isArchived(animal)) return medication;
+	const lastDay = addDays(animal.statusDate ?? getLocalDay(animal.updatedAt), -1);
+	return medication.endDate && medication.endDate < lastDay
+		? medication
+		: { ...medication, endDate: lastDay };
+}
+
+/** Lists the `{ slot, time }` of a medication or of one of its past schedules. */
+export function listSlots({ times, slots }) {
+	return times.map((time, index) => ({
+		time,
+		slot: slots?.length === times.length ? slots[index] : index + 1,
+	}));
+}
+
+/** Returns the `{ doseAmount, doseUnit, times, slots }` that applied on `day`. */
+export function getScheduleOnDay(medication, day) {
+	return medication.pastSchedules?.find((schedule) => day <= schedule.lastDay) ?? medication;
+}
+
+/**
+ * An unchanged time keeps its slot. The new times take the slots of the removed times in order, so
+ * that moving a dose that was given today does not make it due again, and then unused slots.
+ */
+function assignSlots(previousMedication, times) {
+	const previousSlots = listSlots(previousMedication);
+	const slotsByTime = new Map(previousSlots.map(({ time, slot }) => [time, slot]));
+	const vacatedSlots = previousSlots
+		.filter(({ time }) => !times.includes(time))
+		.map(({ slot }) => slot);
+	const previousHighestSlot = Math.max(
+		previousMedication.highestSlot ?? 0,
+		...slotsByTime.values(),
+	);
+	const freeSlots = [...vacatedSlots, ...createRange(previousHighestSlot + 1, times.length)];
+
+	const slots = times.map((time) => slotsByTime.get(time) ?? freeSlots.shift());
+	return { slots, highestSlot: Math.max(previousHighestSlot, ...slots) };
+}
+
+/** Completes the form's `fields`. A change of dose or times applies from `today`; past days keep theirs. */
+export function reviseMedication(previousMedication, fields, today) {
+	const times = [...fields.times].sort();
+	if (!previousMedication) return { ...fields, times };
+
+	const { doseAmount, doseUnit, times: previousTimes, slots } = previousMedication;
+	const lastDay = addDays(today, -1);
+	const isChanged =
+		fields.doseAmount !== doseAmount ||
+		fields.doseUnit !== doseUnit ||
+		times.join() !== previousTimes.join();
+	const wasInUse =
+		previousMedication.startDate <= lastDay &&
+		getScheduleOnDay(previousMedication, lastDay) === previousMedication;
+	const pastSchedules = [...(previousMedication.pastSchedules ?? [])];
+	if (isChanged && wasInUse)
+		pastSchedules.push({ lastDay, doseAmount, doseUnit, times: previousTimes, slots });
+
+	return { ...fields, times, ...assignSlots(previousMedication, times), pastSchedules };
+}
+
+/** "0.25 ml", "2 drops" */
+export function formatDose({ doseAmount, doseUnit }) {
+	const isCountable = doseUnit === 'drop' || doseUnit === 'tablet';
+	return isCountable
+		? formatCount(doseAmount, doseUnit)
+		: `${formatNumber(doseAmount)} ${doseUnit}`;
+}
+
+/** "0.25 ml twice a day" */
+export function formatDosage(medication) {
+	const frequency =
+		{ 1: 'once', 2: 'twice' }[medication.dosesPerDay] ?? `${medication.dosesPerDay} times`;
+	return `${formatDose(medication)} ${frequency} a day`;
+}
+
+export function formatCoursePeriod({ startDate, endDate }, today) {
+	const start = formatDay(startDate, today);
+	return endDate ? `${start} to ${formatDay(endDate, today)}` : `From ${start}, ongoing`;
+}

@@ -1,0 +1,92 @@
+import { sortByKey } from '../collections.js';
+import {
+	addDays,
+	countDaysBetween,
+	createLocalDate,
+	getLocalDay,
+	getLocalTimeOfDay,
+} from '../dates.js';
+import { formatCount, formatNumber } from '../textFormat.js';
+import { getCourseStatus, getScheduleOnDay, listSlots } from './courses.js';
+
+/** Derived, so that two phones that tick the same dose write the same record. */
+export function createDoseRecordId(medicationId, day, slot) {
+	return `${medicationId}:${day}:${slot}`;
+}
+
+export function createDoseRecord(medication, day, { slot, time }, givenAt) {
+	const { doseAmount, doseUnit } = getScheduleOnDay(medication, day);
+	const medicationId = medication.id;
+	return {
+		type: 'doseRecord',
+		id: createDoseRecordId(medicationId, day, slot),
+		medicationId,
+		date: day,
+		slot,
+		time,
+		givenAt,
+		doseAmount,
+		doseUnit,
+	};
+}
+
+/**
+ * Lists the `{ slot, time, record, isOverdue }` of `medication` on `day`, in time order. A given dose
+ * keeps the time that it was given for, also when the schedule no longer has it.
+ */
+export function listDoses(medication, day, doseRecords, currentTime) {
+	const slots =
+		getCourseStatus(medication, day) === 'active'
+			? listSlots(getScheduleOnDay(medication, day))
+			: [];
+	const dosesBySlot = new Map(
+		slots.map(({ slot, time }) => [
+			slot,
+			{ slot, time, record: null, isOverdue: createLocalDate(day, time) < currentTime },
+		]),
+	);
+	for (const record of doseRecords) {
+		if (record.medicationId !== medication.id || record.date !== day) continue;
+		const time =
+			record.time ?? dosesBySlot.get(record.slot)?.time ?? getLocalTimeOfDay(record.givenAt);
+		dosesBySlot.set(record.slot, { slot: record.slot, time, record, isOverdue: false });
+	}
+	return sortByKey(dosesBySlot.values(), (dose) => dose.time);
+}
+
+/** Returns the days of the course before `today` as `{ from, before }`; `before` is exclusive. */
+export function getElapsedPeriod({ startDate, endDate }, today) {
+	return { from: startDate, before: endDate && endDate < today ? addDays(endDate, 1) : today };
+}
+
+function countScheduledDoses(medication, { from, before }) {
+	let doseCount = 0;
+	let segmentStart = from;
+	for (const { lastDay, times } of [...(medication.pastSchedules ?? []), medication]) {
+		const segmentEnd = lastDay && lastDay < before ? addDays(lastDay, 1) : before;
+		if (segmentEnd <= segmentStart) continue;
+		doseCount += countDaysBetween(segmentStart, segmentEnd) * times.length;
+		segmentStart = segmentEnd;
+	}
+	return doseCount;
+}
+
+/** `elapsedGivenCount` counts the doses recorded within `getElapsedPeriod`. */
+export function countMissedDoses(medication, { elapsedGivenCount, todayRecords }, currentTime) {
+	const today = getLocalDay(currentTime);
+	const scheduledCount = countScheduledDoses(medication, getElapsedPeriod(medication, today));
+	const overdueDoses = listDoses(medication, today, todayRecords, currentTime).filter(
+		(dose) => dose.isOverdue,
+	);
+	return Math.max(0, scheduledCount - elapsedGivenCount) + overdueDoses.length;
+}
+
+/** "1 of 2 done", for doses or tasks, which are done when they have a `record`. */
+export function formatProgress(items) {
+	return `${items.filter((item) => item.record).length} of ${items.length} done`;
+}
+
+/** "9 doses given · 1 missed" */
+export function formatCourseTotals(medication, history, currentTime) {
+	return `${formatCount(history.givenCount, 'dose')} given · ${formatNumber(countMissedDoses(medication, history, currentTime))} missed`;
+}

@@ -1,0 +1,114 @@
+import { addDays, createLocalDate } from '../dates.js';
+import { validatePastDay } from '../dateValidation.js';
+import { stampChangedLinks } from '../family/parentLinks.js';
+import { DEFAULT_REMINDER_TIME } from '../reminders/sourceReminders.js';
+
+const SEPARATION_AGE_DAYS = 21;
+
+export function getSeparationDay(birthDate) {
+	return addDays(birthDate, SEPARATION_AGE_DAYS);
+}
+
+export function createSeparationReminderId(pregnancyId) {
+	return `${pregnancyId}-separation`;
+}
+
+/** `pregnancy` is undefined for a surprise litter, and afterwards starts on its birth date. */
+function hasOwnStart(pregnancy) {
+	return Boolean(pregnancy) && pregnancy.startDate !== pregnancy.birthDate;
+}
+
+export function validateBirth(pregnancy, { birthDate, pupCount, stillbornCount }, today) {
+	const isBeforeStart = hasOwnStart(pregnancy) && birthDate < pregnancy.startDate;
+	const startName = pregnancy?.startKind === 'mating' ? 'the mating' : 'you noticed the pregnancy';
+	return {
+		birthDate: isBeforeStart
+			? `The birth can’t be before ${startName}.`
+			: validatePastDay(birthDate, today),
+		pupCount: !pupCount && !stillbornCount && 'Enter how many pups were born.',
+	};
+}
+
+function createPups(litter, mother, newPups, savedAt) {
+	const parents = { motherId: mother.id, fatherId: litter.fatherId };
+	return newPups.map((pup, index) => ({
+		type: 'animal',
+		// Derived, so that saving twice, or on two phones, writes the same pups.
+		id: `${litter.id}-pup-${litter.pupIds.length + index + 1}`,
+		...pup,
+		...parents,
+		...stampChangedLinks(null, parents, savedAt),
+		birthDate: litter.birthDate,
+		birthEstimated: false,
+		groupId: mother.groupId,
+		status: 'active',
+		createdAt: savedAt,
+	}));
+}
+
+/** Carries a corrected birth date or sire to the existing pups that still have the old one. */
+function correctPups(herd, pregnancy, litter, savedAt) {
+	const changedFields = ['birthDate', 'fatherId'].filter(
+		(field) => (pregnancy[field] ?? null) !== litter[field],
+	);
+	const pups = pregnancy.pupIds.map((id) => herd.animalsById.get(id)).filter(Boolean);
+	return pups.flatMap((pup) => {
+		const fields = changedFields.filter(
+			(field) => (pup[field] ?? null) === (pregnancy[field] ?? null),
+		);
+		if (fields.length === 0) return [];
+		const changes = Object.fromEntries(fields.map((field) => [field, litter[field]]));
+		return { ...pup, ...changes, ...stampChangedLinks(pup, changes, savedAt) };
+	});
+}
+
+/** Returns the edits that record `birth` (`{ birthDate, pupCount, stillbornCount, fatherId }`) and its `newPups`. */
+export function planBirth({ herd, id, mother, pregnancy, birth, newPups, savedAt }) {
+	const start = hasOwnStart(pregnancy) ? {} : { startKind: 'noticed', startDate: birth.birthDate };
+	const litter = {
+		type: 'pregnancy',
+		id,
+		motherId: mother.id,
+		pupIds: [],
+		...pregnancy,
+		...start,
+		...birth,
+		state: 'born',
+	};
+	const pups = createPups(litter, mother, newPups, savedAt);
+	return [
+		{ ...litter, pupIds: [...litter.pupIds, ...pups.map((pup) => pup.id)] },
+		...pups,
+		...(pregnancy ? correctPups(herd, pregnancy, litter, savedAt) : []),
+	];
+}
+
+/** Returns no edit when the stored reminder is already right, so that the owner's changes to it stay. */
+export function planSeparationReminder({
+	litter,
+	mother,
+	isEnabled,
+	storedReminder,
+	previousBirthDate,
+}) {
+	if (!isEnabled || !litter.pupCount)
+		return storedReminder ? [{ ...storedReminder, deleted: true }] : [];
+	if (storedReminder && previousBirthDate === litter.birthDate) return [];
+	return [
+		{
+			type: 'reminder',
+			id: createSeparationReminderId(litter.id),
+			kind: 'custom',
+			sourceId: litter.id,
+			title:
+				storedReminder?.title ??
+				`${mother.name}’s pups are 3 weeks old: time to separate the males`,
+			fireAt: createLocalDate(
+				getSeparationDay(litter.birthDate),
+				DEFAULT_REMINDER_TIME,
+			).toISOString(),
+			repeat: 'none',
+			done: false,
+		},
+	];
+}
