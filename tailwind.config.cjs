@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { CARD_RADIUS, COLUMN_WIDTH } = require('./constants/layout.js');
 const { PALETTES } = require('./constants/palette.js');
 
 function formatTokenName(colourName) {
@@ -29,8 +30,8 @@ module.exports = {
 			...Object.fromEntries(tokenNames.map((name) => [name, `var(--${name})`])),
 		},
 		extend: {
-			borderRadius: { card: '10px' },
-			maxWidth: { column: '560px' },
+			borderRadius: { card: `${CARD_RADIUS}px` },
+			maxWidth: { column: `${COLUMN_WIDTH}px` },
 		},
 	},
 	plugins: [addThemeVariables],

@@ -1,0 +1,81 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { createContext, use, useId, useMemo, useRef, useState } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { MenuDialog } from './MenuDialog';
+
+const OverlayContext = createContext(null);
+const SheetContext = createContext(null);
+
+/** A native sheet covers the overlays of its parent, so it gets a host of its own. */
+function SheetModal({ children }) {
+	const [isOpen, setIsOpen] = useState(true);
+	const closeHandlerRef = useRef(null);
+	const sheet = useMemo(() => ({ closeSheet: () => setIsOpen(false), closeHandlerRef }), []);
+
+	return (
+		<Modal
+			visible={isOpen}
+			aria-label="Sheet"
+			animationType="slide"
+			presentationStyle="pageSheet"
+			onRequestClose={() => closeHandlerRef.current?.()}
+		>
+			<SafeAreaProvider>
+				<SheetContext value={sheet}>
+					<OverlayHost>{children}</OverlayHost>
+				</SheetContext>
+			</SafeAreaProvider>
+		</Modal>
+	);
+}
+
+/** Holds the one sheet and the one dialog that `children` can open, so that list rows hold none. */
+export function OverlayHost({ children }) {
+	const hostName = useId();
+	const containerRef = useRef(null);
+	const [sheet, setSheet] = useState({ key: 0, element: null });
+	const [dialog, setDialog] = useState(null);
+
+	const overlays = useMemo(() => {
+		function openDialog(DialogComponent, props) {
+			Keyboard.dismiss();
+			return new Promise((resolve) => {
+				function closeDialog(result) {
+					setDialog(null);
+					resolve(result);
+				}
+				const portalProps = { hostName, container: containerRef.current };
+				setDialog(<DialogComponent {...props} portalProps={portalProps} onClose={closeDialog} />);
+			});
+		}
+
+		return {
+			openSheet: (element) => setSheet(({ key }) => ({ key: key + 1, element })),
+			/** Takes the props of `ConfirmationDialog` and resolves to a boolean. */
+			requestConfirmation: (props) => openDialog(ConfirmationDialog, props),
+			/** Resolves to the chosen one of `actions` (`{ label, icon, tone }`), or to `null`. */
+			chooseAction: (title, actions) => openDialog(MenuDialog, { title, actions }),
+		};
+	}, [hostName]);
+
+	return (
+		<OverlayContext value={overlays}>
+			<View ref={containerRef} className="flex-1 overflow-hidden bg-background">
+				{children}
+				{dialog}
+				<PortalHost name={hostName} />
+			</View>
+			{sheet.element && <SheetModal key={sheet.key}>{sheet.element}</SheetModal>}
+		</OverlayContext>
+	);
+}
+
+export function useOverlays() {
+	return use(OverlayContext);
+}
+
+export function useSheet() {
+	return use(SheetContext);
+}

@@ -1,0 +1,106 @@
+import { useCallback, useRef, useState } from 'react';
+import { GroupFilterChips } from '@/components/herd/GroupFilterChips';
+import { InstantInput } from '@/components/ui/form/DateFields';
+import { List } from '@/components/ui/List';
+import { Sheet } from '@/components/ui/Sheet';
+import { Caption } from '@/components/ui/Text';
+import { useCurrentMinute } from '@/context/ClockProvider';
+import { useHerd } from '@/context/HerdProvider';
+import { getUserMessage } from '@/lib/errors';
+import { ALL_ANIMALS_FILTER, listGroupFilters } from '@/lib/herd/herd';
+import { joinDetails } from '@/lib/textFormat';
+import { EMPTY_DRAFT, listDraftEntries } from '@/lib/weight/weighIn';
+import { useWeighIn } from './useWeighIn';
+import { WeighInRow } from './WeighInRow';
+
+const ESTIMATED_ROW_HEIGHT = 72;
+
+export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
+	const herd = useHerd();
+	const currentMinute = useCurrentMinute();
+	const listRef = useRef(null);
+	const { draft, entries, error, isSaving, updateDraft, changeText, saveWeighIn } = useWeighIn(
+		initialDraft,
+		onSaved,
+	);
+	const [isResumed] = useState(entries.length > 0);
+	const [filterId, setFilterId] = useState(isResumed ? ALL_ANIMALS_FILTER : initialFilterId);
+
+	const filters = listGroupFilters(herd);
+	const { id: selectedFilterId, animals } = filters.find(({ id }) => id === filterId) ?? filters[0];
+	const [focusRequest, setFocusRequest] = useState({
+		index: animals.findIndex(({ id }) => !draft.readings[id]?.text),
+	});
+	const focusNextRow = useCallback(
+		(index) => setFocusRequest({ index: index + 1 }),
+		[setFocusRequest],
+	);
+
+	function selectFilter(nextFilterId) {
+		setFilterId(nextFilterId);
+		setFocusRequest({ index: 0 });
+	}
+
+	function saveOrShowInvalidRow() {
+		const invalidEntry = entries.find((entry) => entry.grams === null);
+		if (!invalidEntry) return saveWeighIn();
+		const index = herd.activeAnimals.findIndex(({ id }) => id === invalidEntry.animalId);
+		setFilterId(ALL_ANIMALS_FILTER);
+		setFocusRequest({ index, isInvalid: true });
+		listRef.current.scrollToOffset({ offset: index * ESTIMATED_ROW_HEIGHT });
+	}
+
+	const header = (
+		<>
+			{filters.length > 1 && (
+				<GroupFilterChips filters={filters} selectedId={selectedFilterId} onSelect={selectFilter} />
+			)}
+			<InstantInput
+				value={draft.measuredAt ?? currentMinute}
+				onChange={(measuredAt) => updateDraft({ measuredAt })}
+			/>
+			<Caption className="px-1">
+				{joinDetails([
+					`${listDraftEntries(draft, animals).length} of ${animals.length} weighed`,
+					isResumed && !draft.measuredAt
+						? 'Earlier weights keep the time you typed them'
+						: 'Blanks are skipped',
+				])}
+			</Caption>
+		</>
+	);
+
+	return (
+		<Sheet
+			title="Weigh-in"
+			hasChanges={entries.length > 0}
+			isSaving={isSaving}
+			errorMessage={error && getUserMessage(error)}
+			onDiscard={() => updateDraft(EMPTY_DRAFT)}
+			onSave={saveOrShowInvalidRow}
+		>
+			<List
+				ref={listRef}
+				items={animals}
+				renderItem={(animal, index) => (
+					<WeighInRow
+						animal={animal}
+						index={index}
+						reading={draft.readings[animal.id]}
+						measuredAt={draft.measuredAt}
+						isLast={index === animals.length - 1}
+						focusRequest={focusRequest?.index === index ? focusRequest : null}
+						onChangeText={changeText}
+						onNext={focusNextRow}
+					/>
+				)}
+				isJoined
+				header={header}
+				// Android cannot focus a clipped row.
+				removeClippedSubviews={false}
+				// A row that is mounted again by scrolling must not take the focus back.
+				onScrollBeginDrag={() => setFocusRequest(null)}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,7 @@
+import { deviceServices } from './device/services';
+import { startApp } from './startApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
+
+startApp({ ...deviceServices, apiUrl });
