@@ -69,6 +69,7 @@ export default defineConfig([
 	},
 	{
 		files: ['**/__tests__/**', 'test/**'],
+		rules: { 'import/no-restricted-paths': 'off' },
 		languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } },
 	},
 ]);

@@ -5,5 +5,6 @@ export default {
 	testEnvironment: './test/support/timeZoneEnvironment.cjs',
 	testMatch: ['**/*.test.js'],
 	testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
+	setupFiles: ['./test/support/seedPropertyTests.js'],
 	transform: {},
 };

@@ -56,6 +56,10 @@ export const COATS = [
 	{ backdrop: '#D3EDE6', left: '#DC8C3E', right: '#5B5E68' },
 	{ backdrop: '#F3EBC4', left: '#A79C94', right: '#7A6A60' },
 	{ backdrop: '#DCE0F7', left: '#E3B877', right: '#E3B877' },
+	{ backdrop: '#D6E4F5', left: '#484A52', right: '#7D808A' },
+	{ backdrop: '#E6DEF4', left: '#B8683A', right: '#6B4630' },
+	{ backdrop: '#DAEBD0', left: '#E8CB98', right: '#DC8C3E' },
+	{ backdrop: '#F6DADA', left: '#8F5B3B', right: '#A79C94' },
 ];
 
 /** Colours an owner can give a group. None resembles the warning or danger colour. */

@@ -3,7 +3,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 /** `filters` is the result of `listGroupFilters`. */
 export function GroupFilterChips({ filters, selectedId, onSelect, children }) {
 	return (
-		<ChipRow>
+		<ChipRow pinnedChip={children}>
 			{filters.map(({ id, name, animals }) => (
 				<Chip
 					key={id}
@@ -12,7 +12,6 @@ export function GroupFilterChips({ filters, selectedId, onSelect, children }) {
 					onPress={() => onSelect(id)}
 				/>
 			))}
-			{children}
 		</ChipRow>
 	);
 }

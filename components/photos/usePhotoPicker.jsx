@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { FIELD_MUTATION_KEY } from '@/components/ui/form/Form';
 import { useOverlays } from '@/components/ui/OverlayHost';
 import { useAccount } from '@/context/AccountProvider';
@@ -29,6 +30,7 @@ const FALLBACKS = {
 export function usePhotoPicker({ photoKeys, maxCount, onChange }) {
 	const { store, photoStorage } = useAccount();
 	const { openSheet, requestConfirmation } = useOverlays();
+	const [error, setError] = useState(null);
 	// A single photo is replaced rather than added to.
 	const keptKeys = maxCount === 1 ? [] : photoKeys;
 	const freeCount = maxCount - keptKeys.length;
@@ -47,21 +49,21 @@ export function usePhotoPicker({ photoKeys, maxCount, onChange }) {
 		if (uris.length > freeCount) throw new UserFacingError(limitMessage);
 	}
 
-	const mutation = useMutation({
+	const imageImport = useMutation({
 		mutationKey: FIELD_MUTATION_KEY,
-		mutationFn: (runStep) => runStep(),
+		mutationFn: importImages,
+		onError: setError,
 	});
 
 	/** Resolves to false when access to `source` is refused. */
 	async function openSource(source) {
 		if (source === 'library') {
 			const uris = await pickLibraryImages(freeCount);
-			if (uris) await importImages(uris);
+			if (uris) imageImport.mutate(uris);
 			return uris !== null;
 		}
 		const isGranted = await requestCameraAccess();
-		if (isGranted)
-			openSheet(<CameraSheet onCapture={(uri) => mutation.mutate(() => importImages([uri]))} />);
+		if (isGranted) openSheet(<CameraSheet onCapture={(uri) => imageImport.mutate([uri])} />);
 		return isGranted;
 	}
 
@@ -76,9 +78,10 @@ export function usePhotoPicker({ photoKeys, maxCount, onChange }) {
 		}
 	}
 
-	return {
-		addPhotos: (source) => mutation.mutate(() => openSourceOrFallback(source)),
-		isBusy: mutation.isPending,
-		error: mutation.error,
-	};
+	function addPhotos(source) {
+		setError(null);
+		openSourceOrFallback(source).catch(setError);
+	}
+
+	return { addPhotos, isBusy: imageImport.isPending, error };
 }

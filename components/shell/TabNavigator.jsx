@@ -24,7 +24,7 @@ export function TabNavigator() {
 		headerShown: false,
 		tabBarInactiveTintColor: palette.mutedForeground,
 		tabBarLabelPosition: 'below-icon',
-		tabBarLabelStyle: { fontSize: 12 },
+		tabBarLabelStyle: { fontFamily: 'System', fontSize: 12 },
 		tabBarStyle: {
 			height: TAB_BAR_HEIGHT + insets.bottom,
 			width: '100%',

@@ -21,10 +21,10 @@ export function Chip({ label, isSelected, ...props }) {
 	);
 }
 
-/** Scrolls through the screen's 16 px gutters. */
-export function ChipRow({ children }) {
+/** Scrolls through the screen's 16 px gutters. `pinnedChip` stays in view at the end. */
+export function ChipRow({ pinnedChip, children }) {
 	return (
-		<View className="-mx-4">
+		<View className="-mx-4 flex-row">
 			<ScrollView
 				horizontal
 				keyboardShouldPersistTaps="handled"
@@ -33,6 +33,7 @@ export function ChipRow({ children }) {
 			>
 				{children}
 			</ScrollView>
+			{pinnedChip && <View className="border-l border-raised pl-2 pr-4">{pinnedChip}</View>}
 		</View>
 	);
 }

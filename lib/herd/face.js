@@ -22,7 +22,10 @@ const PATHS = {
 
 /** The same `animalId` gives the same coat on every phone. */
 export function pickCoat(animalId) {
-	const checksum = [...animalId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+	const checksum = [...animalId].reduce(
+		(sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521,
+		0,
+	);
 	return COATS[checksum % COATS.length];
 }
 

@@ -1,0 +1,155 @@
+import { createRecord } from '../support/records.js';
+import { createEmail } from '../support/testServer.js';
+import { expect, test } from './support/fixtures.js';
+
+const records = [createRecord('animal', { id: 'animal' })];
+
+async function addHealthLog(app, { hasPhoto = false } = {}) {
+	await app.tapButton(/^Biscuit/);
+	await app.openTab('Health');
+	await app.tapButton('Add health log');
+	await app.tapButton('Sneezing');
+	if (hasPhoto) {
+		await app.choosePhotos();
+		await app.getButton('View photo 1').waitFor();
+	}
+	await app.saveSheet();
+}
+
+async function openSettingsFromProfile(app) {
+	await app.tapButton('Back');
+	await app.openMoreItem('Settings');
+}
+
+test('an offline health log waits, then syncs after reconnecting', async ({
+	app,
+	context,
+	server,
+}) => {
+	const { owner } = await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await context.setOffline(true);
+	await addHealthLog(app);
+	await openSettingsFromProfile(app);
+	await app.expectText('Offline – 1 change waiting');
+
+	await context.setOffline(false);
+	await app.expectText('Backed up just now');
+	expect(
+		await server.database('records').where({ owner_id: owner.id }).whereLike('body', '%Sneezing%'),
+	).toHaveLength(1);
+});
+
+test('a photo is marked pending until it is uploaded', async ({ app, context }) => {
+	await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await context.setOffline(true);
+	await addHealthLog(app, { hasPhoto: true });
+	await app.expectText('Pending upload');
+	await context.setOffline(false);
+	await app.expectNoText('Pending upload');
+});
+
+test('the app opens signed in with the server down', async ({ app, page }) => {
+	await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await page.route('**/api/**', (route) => route.abort());
+	await page.reload();
+	await app.expectText('Biscuit');
+});
+
+test('a new phone shows progress, not the empty herd, while it pulls', async ({ app, page }) => {
+	await page.route('**/sync/pull*', () => {});
+	await app.openSignedIn({ records });
+	await app.expectText('Fetching your records');
+	await app.expectNoText('Add your first guinea pig');
+});
+
+test('Restore replaces the local copy after a confirmation', async ({ app, server }) => {
+	const { owner } = await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await server
+		.database('records')
+		.where({ owner_id: owner.id })
+		.update({ body: JSON.stringify({ ...records[0], name: 'Clover' }) });
+	await app.openMoreItem('Settings');
+	await app.tapButton('Restore');
+	await app
+		.getControl('alertdialog', /^Restore/)
+		.getByRole('button', { name: 'Restore' })
+		.click();
+	await app.openTab('Herd');
+	await app.expectText('Clover');
+});
+
+test('a rejected record is listed with its reason and can be discarded', async ({ app, page }) => {
+	await page.route('**/sync/push', (route) =>
+		route.continue({
+			postData: route.request().postData().replace('"severity":1', '"severity":9'),
+		}),
+	);
+	await app.openSignedIn({ records });
+	await addHealthLog(app);
+	await openSettingsFromProfile(app);
+	await app.expectText('Choose mild, moderate or severe.');
+	await app.chooseMenuItem('Health log · Biscuit', 'Discard');
+	await app.expectText('Discard this change?');
+	await app.tapButton('Discard');
+	await app.expectText('Backed up just now');
+});
+
+test('a waiting edit survives a revoked sign-in', async ({ app, context, server }) => {
+	const { owner } = await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await context.setOffline(true);
+	await addHealthLog(app);
+	await server.database('sign_ins').where({ owner_id: owner.id }).delete();
+	await context.setOffline(false);
+
+	await app.signInWithCode(owner.email);
+	await expect.poll(() => server.database('records').where({ owner_id: owner.id })).toHaveLength(2);
+});
+
+test('signing out with a change waiting asks first', async ({ app, context }) => {
+	await app.openSignedIn({ path: '/more/settings' });
+	await app.expectText('Backed up just now');
+	await context.setOffline(true);
+	await app.tapControl('radio', 'Ounces');
+	await app.expectText('1 change waiting');
+	await app.tapButton('Sign out');
+	await app.expectText('Sign out before backing up?');
+});
+
+test('another owner on the same phone sees an empty herd', async ({ app }) => {
+	await app.openSignedIn({ records });
+	await app.expectText('Biscuit');
+	await app.openMoreItem('Settings');
+	await app.tapButton('Sign out');
+	await app.signInWithCode(createEmail());
+	await app.expectText('Add your first guinea pig');
+});
+
+test.describe('after Delete account', () => {
+	let owner;
+
+	test.beforeEach(async ({ app, page }) => {
+		({ owner } = await app.openSignedIn({ records: [...records, createRecord('medication')] }));
+		await addHealthLog(app, { hasPhoto: true });
+		await page.waitForFunction(() => localStorage.scheduledNotifications);
+		await openSettingsFromProfile(app);
+		await app.tapButton('Delete account');
+		await app.tapButton('Delete everything');
+		await app.expectText('Send code');
+	});
+
+	test('the same email signs in to an empty app', async ({ app }) => {
+		await app.signInWithCode(owner.email);
+		await app.expectText('Add your first guinea pig');
+	});
+
+	test('no token, notification or photo file is left on the phone', async ({ page }) => {
+		expect(
+			await page.evaluate(async () => [...Object.keys(localStorage), ...(await caches.keys())]),
+		).toEqual([]);
+	});
+});
