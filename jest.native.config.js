@@ -18,9 +18,14 @@ function createProject(platform) {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
+		setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
 		moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 		transform: { '\\.mjs$': 'babel-jest' },
-		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+		transformIgnorePatterns: [
+			`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+			// Babel's own plugins must load untransformed.
+			'/node_modules/.*(babel|/plugin/)',
+		],
 	};
 }
 

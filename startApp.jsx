@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { initializeServices, ServicesPromiseContext } from './context/ServicesProvider';
+import { routeContext } from './routes';
 
 /** Registers the app. `services` holds `apiUrl` and the members of `deviceServices`. */
 export function startApp(services) {
@@ -14,7 +15,7 @@ export function startApp(services) {
 	registerRootComponent(function App() {
 		return (
 			<ServicesPromiseContext value={servicesPromise}>
-				<ExpoRoot context={require.context('./app')} />
+				<ExpoRoot context={routeContext} />
 			</ServicesPromiseContext>
 		);
 	});

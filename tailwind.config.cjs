@@ -34,5 +34,7 @@ module.exports = {
 			maxWidth: { column: `${COLUMN_WIDTH}px` },
 		},
 	},
+	// Its reset overrides `placeholderTextColor` in a browser, and a phone has nothing to reset.
+	corePlugins: { preflight: false },
 	plugins: [addThemeVariables],
 };

@@ -64,10 +64,10 @@ export const COATS = [
 
 /** Colours an owner can give a group. None resembles the warning or danger colour. */
 export const GROUP_COLOURS = [
-	{ value: '#2FA585', label: 'Green' },
-	{ value: '#3D8FE0', label: 'Blue' },
-	{ value: '#9370DB', label: 'Purple' },
-	{ value: '#D867B2', label: 'Pink' },
-	{ value: '#7FA332', label: 'Lime' },
-	{ value: '#7D8A99', label: 'Grey' },
+	{ hex: '#2FA585', label: 'Green' },
+	{ hex: '#3D8FE0', label: 'Blue' },
+	{ hex: '#9370DB', label: 'Purple' },
+	{ hex: '#D867B2', label: 'Pink' },
+	{ hex: '#7FA332', label: 'Lime' },
+	{ hex: '#7D8A99', label: 'Grey' },
 ];

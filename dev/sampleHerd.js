@@ -205,8 +205,8 @@ function createSocialRecords({ getDay, getInstant }) {
 	}));
 	const mating = { startKind: 'mating', startDate: getDay(-44) };
 	return [
-		{ type: 'group', id: 'girls', name: 'The girls', colour: GROUP_COLOURS[2].value },
-		{ type: 'group', id: 'boys', name: 'The boys', colour: GROUP_COLOURS[1].value },
+		{ type: 'group', id: 'girls', name: 'The girls', colour: GROUP_COLOURS[2].hex },
+		{ type: 'group', id: 'boys', name: 'The boys', colour: GROUP_COLOURS[1].hex },
 		...sessions,
 		{
 			type: 'pregnancy',

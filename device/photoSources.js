@@ -18,7 +18,7 @@ export async function pickLibraryImages(maxCount) {
 		});
 		return (assets ?? []).map((asset) => asset.uri);
 	} catch (error) {
-		if (/PERMISSION|MISSING_ACTIVITY/.test(error.code)) return null;
+		if (error.code?.includes('PERMISSION')) return null;
 		throw error;
 	}
 }

@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { usePalette } from '@/components/ui/usePalette';
 import { CARD_PADDING, COLUMN_WIDTH, GUTTER_WIDTH } from '@/constants/layout';
@@ -12,19 +11,9 @@ import { buildWeightChart } from '@/lib/charts/weightChart';
 import { describePeriod } from '@/lib/weight/ranges';
 import { ChartDrawing } from './ChartDrawing';
 import { MarkKey } from './MarkKey';
+import { TouchSurface } from './TouchSurface';
 
 export const CHART_HEIGHT = 184;
-
-/** A mostly vertical drag fails the gesture, which leaves it to the list. */
-function createReadingGesture(onTouch) {
-	const drag = Gesture.Pan()
-		.runOnJS(true)
-		.activeOffsetX([-6, 6])
-		.failOffsetY([-10, 10])
-		.onStart(onTouch)
-		.onUpdate(onTouch);
-	return Gesture.Race(drag, Gesture.Tap().runOnJS(true).maxDistance(10).onStart(onTouch));
-}
 
 export function WeightChart({ period, alert, events, selectedEntryId, onSelectEntry }) {
 	const palette = usePalette();
@@ -37,52 +26,45 @@ export function WeightChart({ period, alert, events, selectedEntryId, onSelectEn
 		() => buildWeightChart({ period, alert, events, unit, today, width, height: CHART_HEIGHT }),
 		[period, alert, events, unit, today, width],
 	);
-	const gesture = useMemo(
-		() =>
-			createReadingGesture((touch) =>
-				onSelectEntry(findNearestPoint(chart.points, touch).entry.id),
-			),
+	const selectNearestEntry = useCallback(
+		(touch) => onSelectEntry(findNearestPoint(chart.points, touch).entry.id),
 		[chart, onSelectEntry],
 	);
+	// Loading the gesture library takes longer than drawing, so it follows the first frame.
+	const isInteractive = useDeferredValue(true, false);
 	const cursor = chart.points.find((point) => point.entry.id === selectedEntryId);
 
 	return (
 		<View>
-			<GestureDetector gesture={gesture} touchAction="pan-y">
-				<View
-					accessible
-					role="img"
-					aria-label={describePeriod(period, unit, today)}
-					collapsable={false}
-				>
-					<Svg width={width} height={CHART_HEIGHT}>
-						<ChartDrawing
-							chart={chart}
-							alertColour={alert?.level === 'urgent' ? palette.danger : palette.warning}
-						/>
-						{cursor && (
-							<>
-								<Line
-									x1={cursor.x}
-									x2={cursor.x}
-									y1={chart.plot.top}
-									y2={chart.plot.bottom}
-									stroke={palette.mutedForeground}
-									strokeDasharray="3 3"
-								/>
-								<Circle
-									cx={cursor.x}
-									cy={cursor.y}
-									r={6}
-									fill={palette.foreground}
-									stroke={palette.card}
-									strokeWidth={2}
-								/>
-							</>
-						)}
-					</Svg>
-				</View>
-			</GestureDetector>
+			<View accessible role="img" aria-label={describePeriod(period, unit, today)}>
+				<Svg width={width} height={CHART_HEIGHT}>
+					<ChartDrawing
+						chart={chart}
+						alertColour={alert?.level === 'urgent' ? palette.danger : palette.warning}
+					/>
+					{cursor && (
+						<>
+							<Line
+								x1={cursor.x}
+								x2={cursor.x}
+								y1={chart.plot.top}
+								y2={chart.plot.bottom}
+								stroke={palette.mutedForeground}
+								strokeDasharray="3 3"
+							/>
+							<Circle
+								cx={cursor.x}
+								cy={cursor.y}
+								r={6}
+								fill={palette.foreground}
+								stroke={palette.card}
+								strokeWidth={2}
+							/>
+						</>
+					)}
+				</Svg>
+				{isInteractive && <TouchSurface onTouch={selectNearestEntry} />}
+			</View>
 			<MarkKey kinds={listMarkKinds(chart)} />
 		</View>
 	);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/animal/Avatar';
 import { Caption, Text } from '@/components/ui/Text';
@@ -10,8 +10,29 @@ import { formatRelation, NODE_HEIGHT, NODE_WIDTH } from '@/lib/family/treeLayout
 import { formatAge, getAnimalPath, isArchived, UNKNOWN_NAME } from '@/lib/herd/animalFacts';
 
 const FACE_SIZE = 56;
+const MAX_TAP_DISTANCE = 10;
 // The nodes have a fixed size; zooming and the list view serve larger text.
 const LABEL_PROPS = { maxFontSizeMultiplier: 1, className: 'w-full text-center' };
+
+/** A node moves with the finger that pans the tree, so a drag ends on it just as a tap does. */
+function NodeLink({ path, ...props }) {
+	const pressStartRef = useRef(null);
+
+	function savePressStart({ nativeEvent }) {
+		pressStartRef.current = nativeEvent;
+	}
+
+	function openUnlessDragged({ nativeEvent: pressEnd }) {
+		const pressStart = pressStartRef.current ?? pressEnd;
+		pressStartRef.current = null;
+		const isDrag =
+			Math.hypot(pressEnd.pageX - pressStart.pageX, pressEnd.pageY - pressStart.pageY) >
+			MAX_TAP_DISTANCE;
+		if (!isDrag) router.push(path);
+	}
+
+	return <Touchable onPressIn={savePressStart} onPress={openUnlessDragged} {...props} />;
+}
 
 function TreeNode({ node, bounds }) {
 	const today = useToday();
@@ -20,10 +41,10 @@ function TreeNode({ node, bounds }) {
 	const name = animal?.name ?? UNKNOWN_NAME;
 	const caption = isRoot ? formatAge(animal, today) : formatRelation(node);
 	const isLink = Boolean(animal) && !isRoot;
-	const Container = isLink ? Touchable : View;
+	const Container = isLink ? NodeLink : View;
 	const linkProps = isLink && {
 		'aria-label': `${name}, ${caption}`,
-		onPress: () => router.push(getAnimalPath(animal.id)),
+		path: getAnimalPath(animal.id),
 	};
 
 	return (

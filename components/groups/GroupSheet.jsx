@@ -15,15 +15,15 @@ function ColourPicker({ value, onChange }) {
 		<View role="radiogroup" aria-label="Colour" className="flex-row justify-between">
 			{GROUP_COLOURS.map((colour) => (
 				<Touchable
-					key={colour.value}
+					key={colour.hex}
 					role="radio"
 					aria-label={colour.label}
-					aria-checked={colour.value === value}
+					aria-checked={colour.hex === value}
 					className="w-11 items-center justify-center rounded-full"
-					style={{ backgroundColor: colour.value }}
-					onPress={() => onChange(colour.value)}
+					style={{ backgroundColor: colour.hex }}
+					onPress={() => onChange(colour.hex)}
 				>
-					{colour.value === value && <Icon as={Check} tone="onMedia" />}
+					{colour.hex === value && <Icon as={Check} tone="onMedia" />}
 				</Touchable>
 			))}
 		</View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { usePalette } from './usePalette';
 
 export function getBorderClassName({ isInvalid, isActive }) {
 	if (isInvalid) return 'border-danger';
@@ -19,6 +20,7 @@ export function Input({
 	onBlur,
 	...props
 }) {
+	const palette = usePalette();
 	const [isFocused, setIsFocused] = useState(false);
 
 	function handleFocus() {
@@ -42,10 +44,11 @@ export function Input({
 			<TextInput
 				aria-invalid={isInvalid}
 				maxFontSizeMultiplier={2}
+				placeholderTextColor={palette.mutedForeground}
 
 				textAlignVertical={props.multiline ? 'top' : 'center'}
 				className={clsx(
-					'min-w-0 flex-1 py-2.5 text-foreground placeholder:text-muted-foreground web:outline-none',
+					'min-w-0 flex-1 py-2.5 text-foreground web:outline-none',
 					props.multiline ? 'min-h-24' : 'min-h-11',
 					className,
 				)}

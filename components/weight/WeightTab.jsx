@@ -53,7 +53,7 @@ export function WeightTab({ animal }) {
 			renderItem={(entry, index) => <WeightRow entry={entry} previousEntry={entries[index + 1]} />}
 			getSection={formatEntryMonth}
 			isJoined
-			initialNumToRender={4}
+			initialNumToRender={3}
 			header={header}
 			empty={
 				<EmptyState

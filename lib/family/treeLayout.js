@@ -1,8 +1,7 @@
 import { hierarchy, tree } from 'd3-hierarchy';
-import { ANIMAL_STATUS_LABELS } from '../../constants/options.js';
 import { groupItems } from '../collections.js';
 import { isArchived } from '../herd/animalFacts.js';
-import { capitalizeText, joinDetails } from '../textFormat.js';
+import { capitalizeText } from '../textFormat.js';
 import { PARENT_ROLES } from './parentLinks.js';
 
 export const NODE_WIDTH = 88;
@@ -86,10 +85,7 @@ export function layOutFamilyTree(herd, animal) {
 	};
 }
 
-/** "Mother", or "Deceased · Mother" for an archived relative. */
+/** "Mother", or "Mother (deceased)" for an archived relative. */
 export function formatRelation({ animal, relation }) {
-	return joinDetails([
-		animal && isArchived(animal) && ANIMAL_STATUS_LABELS[animal.status],
-		relation,
-	]);
+	return animal && isArchived(animal) ? `${relation} (${animal.status})` : relation;
 }

@@ -3,7 +3,7 @@ import { formatCount, normalizeForSearch } from '../textFormat.js';
 import { UNGROUPED_NAME } from './animalFacts.js';
 
 export function pickNextGroupColour(herd) {
-	return GROUP_COLOURS[herd.groups.length % GROUP_COLOURS.length].value;
+	return GROUP_COLOURS[herd.groups.length % GROUP_COLOURS.length].hex;
 }
 
 export function validateGroupName(herd, { id, name }) {

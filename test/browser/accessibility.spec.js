@@ -27,7 +27,7 @@ async function listSeriousViolations(page) {
 	const { violations } = await axe.analyze();
 	return violations
 		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-		.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+		.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
 async function saveScreenshots(page, name) {

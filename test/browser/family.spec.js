@@ -79,7 +79,7 @@ test('an archived parent can be chosen after Show archived', async ({ app }) => 
 	await app.tapControl('switch', 'Show archived');
 	await app.closeSheetWith('radio', /^Mochi/);
 	await app.saveSheet();
-	await expect(app.getButton(/^Mochi, .*Deceased/)).toBeVisible();
+	await expect(app.getButton('Mochi, Father (deceased)')).toBeVisible();
 });
 
 test('dragging a relative pans the tree without opening the profile', async ({ app, page }) => {

@@ -52,7 +52,8 @@ function Select({ label, labels, value, onChange, isInvalid }) {
 			setOpen={setIsOpen}
 			onPress={Keyboard.dismiss}
 			props={{
-				role: 'button',
+				// The library's TouchableOpacity ignores `role` on a phone.
+				accessibilityRole: 'button',
 				'aria-label': `${label}: ${labels[selectedKey]}`,
 				'aria-expanded': isOpen,
 			}}

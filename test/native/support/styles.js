@@ -1,0 +1,18 @@
+import { execFileSync } from 'node:child_process';
+import { Platform } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+
+/** Compiles the Tailwind classes to native styles for the enclosing suite, as Metro does in a build. */
+export function setUpNativeStyles() {
+	const css = execFileSync(
+		process.execPath,
+		[require.resolve('tailwindcss/lib/cli'), '--input', 'global.css'],
+		{
+			env: { ...process.env, NATIVEWIND_OS: Platform.OS },
+			encoding: 'utf8',
+			stdio: 'pipe',
+		},
+	);
+	setupAllComponents();
+	beforeEach(() => registerCSS(css, { inlineRem: 16 }));
+}
