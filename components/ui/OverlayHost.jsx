@@ -22,7 +22,8 @@ function SheetModal({ children }) {
 			presentationStyle="pageSheet"
 			onRequestClose={() => closeHandlerRef.current?.()}
 		>
-			<SafeAreaProvider>
+			{/* A sheet that is sliding away must not be saved a second time. */}
+			<SafeAreaProvider style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
 				<SheetContext value={sheet}>
 					<OverlayHost>{children}</OverlayHost>
 				</SheetContext>
@@ -35,23 +36,33 @@ function SheetModal({ children }) {
 export function OverlayHost({ children }) {
 	const hostName = useId();
 	const containerRef = useRef(null);
+	const resolveDialogRef = useRef(null);
 	const [sheet, setSheet] = useState({ key: 0, element: null });
 	const [dialog, setDialog] = useState(null);
 
 	const overlays = useMemo(() => {
+		/** Returns false when no dialog is open. */
+		function closeDialog(result) {
+			const resolveDialog = resolveDialogRef.current;
+			if (!resolveDialog) return false;
+			resolveDialogRef.current = null;
+			setDialog(null);
+			resolveDialog(result);
+			return true;
+		}
+
 		function openDialog(DialogComponent, props) {
+			closeDialog(null);
 			Keyboard.dismiss();
 			return new Promise((resolve) => {
-				function closeDialog(result) {
-					setDialog(null);
-					resolve(result);
-				}
+				resolveDialogRef.current = resolve;
 				const portalProps = { hostName, container: containerRef.current };
 				setDialog(<DialogComponent {...props} portalProps={portalProps} onClose={closeDialog} />);
 			});
 		}
 
 		return {
+			cancelDialog: () => closeDialog(null),
 			openSheet: (element) => setSheet(({ key }) => ({ key: key + 1, element })),
 			/** Takes the props of `ConfirmationDialog` and resolves to a boolean. */
 			requestConfirmation: (props) => openDialog(ConfirmationDialog, props),

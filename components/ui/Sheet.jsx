@@ -28,9 +28,11 @@ export function Sheet({
 	children,
 }) {
 	const { closeSheet, closeHandlerRef } = useSheet();
-	const { requestConfirmation } = useOverlays();
+	const { cancelDialog, requestConfirmation } = useOverlays();
 
 	async function requestClose() {
+		// Android sends Back to the sheet even while a dialog is open in it.
+		if (cancelDialog()) return;
 		if (hasChanges && !(await requestConfirmation(DISCARD_CONFIRMATION))) return;
 		onDiscard?.();
 		closeSheet();
