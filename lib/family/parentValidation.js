@@ -12,7 +12,8 @@ function validateParent(herd, child, role) {
 }
 
 function validateSexChange(herd, animal) {
-	if (herd.animalsById.get(animal.id)?.sex === animal.sex) return null;
+	const storedAnimal = herd.animalsById.get(animal.id);
+	if (!storedAnimal || storedAnimal.sex === animal.sex) return null;
 	for (const role of PARENT_ROLES.filter(({ sexes }) => !sexes.includes(animal.sex))) {
 		const children = herd.animals.filter(
 			({ id }) => herd.parentsById.get(id)[role.idField] === animal.id,

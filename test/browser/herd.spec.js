@@ -31,6 +31,17 @@ test('an animal, its photo and its weight appear after signing in on a new phone
 	);
 });
 
+test('a pair can be added one after the other', async ({ app }) => {
+	await app.openSignedIn();
+	for (const name of ['Biscuit', 'Clover']) {
+		await app.tapButton('Add guinea pig');
+		await app.fillField('Name', name);
+		await app.saveSheet();
+		await app.tapButton('Back');
+	}
+	await app.expectText('All 2');
+});
+
 test('an empty name gets an inline error and the other fields are kept', async ({ app }) => {
 	await app.openSignedIn();
 	await app.tapButton('Add guinea pig');
