@@ -5,8 +5,8 @@ import { RECORD_TYPES } from '@/schemas/recordTypes';
 import { useSchemaForm } from './useSchemaForm';
 
 /**
- * A form that edits `record`, or adds one of `type` from `newRecord`. `extraValues` holds the fields
- * that only the form has. The id is fixed when the form opens, so saving twice writes one record.
+ * A form that edits `record`, or adds one of `type` from `newRecord`. `extraValues` adds to or replaces
+ * those initial values. The id is fixed when the form opens, so saving twice writes one record.
  */
 export function useRecordForm({
 	type,
@@ -21,9 +21,16 @@ export function useRecordForm({
 	const [defaultValues] = useState({ ...(record ?? newRecord), ...extraValues });
 	const form = useSchemaForm({ schema, defaultValues, validate });
 
-	async function saveRecord(fields) {
-		await store.saveRecords([{ ...fields, type, id }]);
+	/** Omits what the owner left alone, so that a change synced while the form was open survives. */
+	function pickChanges(fields) {
+		const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(record?.[name]);
+		return Object.fromEntries(Object.entries(fields).filter(isChanged));
 	}
 
-	return { form, id, saveRecord };
+	/** `relatedEdits` are saved in the same transaction. */
+	async function saveRecord(fields, relatedEdits = []) {
+		await store.saveRecords([{ ...pickChanges(fields), type, id }, ...relatedEdits]);
+	}
+
+	return { form, id, pickChanges, saveRecord };
 }

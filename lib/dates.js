@@ -67,7 +67,7 @@ export function getWeekday(day) {
 	return createLocalDate(day).getDay();
 }
 
-export function getMinuteOfDay(timeOfDay) {
+function getMinuteOfDay(timeOfDay) {
 	const { hours, minutes } = parseTimeOfDay(timeOfDay);
 	return hours * 60 + minutes;
 }

@@ -5,6 +5,11 @@ export function formatNumber(value) {
 	return numberFormatter.format(value);
 }
 
+/** For an input: the locale's decimal separator, without grouping. */
+export function formatEditableNumber(value) {
+	return formatNumber(0.5).includes(',') ? String(value).replace('.', ',') : String(value);
+}
+
 /** "1 weight", "1,200 weights" */
 export function formatCount(count, singular, plural = `${singular}s`) {
 	return `${formatNumber(count)} ${count === 1 ? singular : plural}`;

@@ -13,7 +13,6 @@ import {
 
 // A generated title joins a source's title to an animal's name.
 const MAX_REMINDER_TITLE_LENGTH = MAX_TITLE_LENGTH + 2 * MAX_NAME_LENGTH;
-const MAX_OFFSET_DAYS = 36_500;
 
 export const reminderSchema = z.object({
 	kind: createEnumSchema(REMINDER_KIND_LABELS, 'Choose a kind of reminder.'),
@@ -22,13 +21,11 @@ export const reminderSchema = z.object({
 	fireAt: instantSchema,
 	repeat: createEnumSchema(REMINDER_REPEAT_LABELS, 'Choose once or every day.'),
 	done: z.boolean(),
-	// A daily custom reminder: its wall-clock time, and the last day on which it was marked done.
+	// The wall-clock time of `fireAt`, and the last day on which a daily reminder was marked done.
 	time: timeOfDaySchema.nullish(),
 	doneDay: daySchema.nullish(),
 	// A reminder with a source is stored only as the owner's changes to what the source implies.
 	sourceTitle: createOptionalTextSchema(MAX_REMINDER_TITLE_LENGTH),
-	sourceDay: daySchema.nullish(),
-	offsetDays: z.int().min(-MAX_OFFSET_DAYS).max(MAX_OFFSET_DAYS).nullish(),
-	offsetMinutes: z.int().nullish(),
+	sourceSchedule: z.union([daySchema, timeOfDaySchema]).nullish(),
 	dismissed: z.boolean().nullish(),
 });

@@ -1,3 +1,4 @@
+import { endInterruptedCourses } from '../lib/care/courses.js';
 import { getElapsedPeriod } from '../lib/care/doses.js';
 import { addDays, getLocalDay } from '../lib/dates.js';
 import { RECENT_DAY_COUNT } from '../lib/reminders/occurrences.js';
@@ -32,6 +33,12 @@ function listFollowUpVisits(scope, day) {
 		SELECT parent_id FROM records WHERE owner_id = ?1 AND type = 'reminder' AND deleted = 0 AND date >= ?3
 	))`;
 	return listMatchingRecords(scope, 'vetVisit', condition, day);
+}
+
+/** See `endInterruptedCourses`. */
+export async function readInterruptedCourses(scope, animal) {
+	const medications = await listRecords(scope, { type: 'medication', parentId: animal.id });
+	return endInterruptedCourses(medications, animal, getLocalDay(scope.currentTime));
 }
 
 export function listBondingSessions(scope, animalId) {

@@ -9,31 +9,35 @@ import { SelectField } from '@/components/ui/form/SelectField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { ANIMAL_STATUS_LABELS, COMMON_BREEDS, SEX_LABELS } from '@/constants/options';
+import { useAccount } from '@/context/AccountProvider';
 import { useToday } from '@/context/ClockProvider';
 import { useHerd } from '@/context/HerdProvider';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { validatePastDay } from '@/lib/dateValidation';
 import { PARENT_ROLES, stampChangedLinks } from '@/lib/family/parentLinks';
 import { validateFamilyLinks } from '@/lib/family/parentValidation';
-import { getAnimalPath } from '@/lib/herd/animalFacts';
+import { getAnimalPath, isArchived } from '@/lib/herd/animalFacts';
 import { capitalizeText } from '@/lib/textFormat';
+import { readInterruptedCourses } from '@/store/careReads';
 import { AnimalField } from './AnimalField';
 
 /** Clears a link that the family tree ignores as a cycle. A link to an absent parent is kept. */
-function omitIgnoredLinks(herd, animal) {
+function clearIgnoredLinks(herd, animal) {
 	const ignoredRoles = PARENT_ROLES.filter(
 		({ idField }) =>
 			herd.animalsById.has(animal[idField]) && !herd.parentsById.get(animal.id)?.[idField],
 	);
-	return { ...animal, ...Object.fromEntries(ignoredRoles.map(({ idField }) => [idField, null])) };
+	return Object.fromEntries(ignoredRoles.map(({ idField }) => [idField, null]));
 }
 
 export function AnimalSheet({ record: animal, groupId }) {
+	const { store } = useAccount();
 	const herd = useHerd();
 	const today = useToday();
 	const { form, id, saveRecord } = useRecordForm({
 		type: 'animal',
-		record: animal && omitIgnoredLinks(herd, animal),
+		record: animal,
+		extraValues: animal && clearIgnoredLinks(herd, animal),
 		newRecord: {
 			name: '',
 			sex: 'unknown',
@@ -58,7 +62,14 @@ export function AnimalSheet({ record: animal, groupId }) {
 	}
 
 	async function saveAnimal(values) {
-		await saveRecord({ ...values, ...stampChangedLinks(animal, values, new Date().toISOString()) });
+		const isReturning = animal && isArchived(animal) && !isArchived(values);
+		const courseEdits = isReturning
+			? await store.runQuery((scope) => readInterruptedCourses(scope, animal))
+			: [];
+		await saveRecord(
+			{ ...values, ...stampChangedLinks(animal, values, new Date().toISOString()) },
+			courseEdits,
+		);
 		if (!animal) router.push(getAnimalPath(id));
 	}
 

@@ -13,7 +13,8 @@ export function ArchiveSheet({ animal }) {
 	const today = useToday();
 	const { form, saveRecord } = useRecordForm({
 		type: 'animal',
-		record: { ...animal, status: 'rehomed', statusDate: today },
+		record: animal,
+		extraValues: { status: 'rehomed', statusDate: today },
 		validate: ({ statusDate }) => ({ statusDate: validatePastDay(statusDate, today) }),
 	});
 

@@ -1,9 +1,19 @@
 import { useMemo, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
 const MIN_SCALE = 0.3;
 const MAX_SCALE = 2;
-const INITIAL_CAMERA = { x: 0, y: 0, scale: 1 };
+const FULL_SCALE_WINDOW_HEIGHT = 700;
+
+/** A short phone starts zoomed out, so that the parents are in view. */
+function createInitialCamera() {
+	return {
+		x: 0,
+		y: 0,
+		scale: Dimensions.get('window').height < FULL_SCALE_WINDOW_HEIGHT ? 0.75 : 1,
+	};
+}
 
 function clampNumber(value, min, max) {
 	return Math.min(Math.max(value, min), max);
@@ -11,7 +21,7 @@ function clampNumber(value, min, max) {
 
 /** The camera's `x` and `y` are the point of the tree at the centre of the view, kept within `bounds`. */
 export function useTreeCamera(bounds) {
-	const [camera, setCamera] = useState(INITIAL_CAMERA);
+	const [camera, setCamera] = useState(createInitialCamera);
 
 	const controls = useMemo(() => {
 		function panCamera({ changeX, changeY }) {
@@ -31,7 +41,7 @@ export function useTreeCamera(bounds) {
 
 		return {
 			zoomCamera,
-			resetCamera: () => setCamera(INITIAL_CAMERA),
+			resetCamera: () => setCamera(createInitialCamera()),
 			gesture: Gesture.Simultaneous(
 				Gesture.Pan().runOnJS(true).averageTouches(true).onChange(panCamera),
 				Gesture.Pinch()

@@ -61,7 +61,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 		},
 		schema: formSchema,
 		validate: (values) => ({
-			...validateBirth(pregnancy, values, today),
+			...validateBirth({ herd, pregnancy, today }, values),
 			fatherId: validateSire(herd, values.fatherId),
 		}),
 	});
@@ -71,6 +71,8 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 	});
 	const pupCount = formSchema.shape.pupCount.safeParse(pupCountText).data ?? 0;
 	const newPupIndexes = createRange(0, pupCount).slice(pregnancy?.pupIds.length);
+	const offersSeparation =
+		pupCount > 0 && (Boolean(separationReminder) || getSeparationDay(birthDate) >= today);
 
 	function saveBirth({ pups, stillbornCount, fatherId, remindsToSeparate }) {
 		const birth = {
@@ -98,7 +100,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 			...planSeparationReminder({
 				litter: { id, ...birth },
 				mother,
-				isEnabled: remindsToSeparate,
+				isEnabled: offersSeparation && remindsToSeparate,
 				storedReminder: separationReminder,
 				previousBirthDate: pregnancy?.birthDate,
 			}),
@@ -111,7 +113,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 			<NumberField name="pupCount" label="Live pups" isInteger />
 			<NumberField name="stillbornCount" label="Stillborn" placeholder="0" isInteger />
 			<SireField motherId={mother.id} pupIds={pregnancy?.pupIds} />
-			{pupCount > 0 && (
+			{offersSeparation && (
 				<SwitchField
 					name="remindsToSeparate"
 					label="Remind me to separate the males"

@@ -14,7 +14,7 @@ import { useToday } from '@/context/ClockProvider';
 import { useHerd } from '@/context/HerdProvider';
 import { useRecords } from '@/hooks/useStoreQuery';
 import { formatArchiveStatus, formatSex, getAnimalName } from '@/lib/herd/animalFacts';
-import { createSeparationReminderId } from '@/lib/litters/birth';
+import { createSeparationReminderId, listPups } from '@/lib/litters/birth';
 import { describeProgress, formatOutcome, formatPregnancyStart } from '@/lib/litters/pregnancy';
 import { joinDetails } from '@/lib/textFormat';
 import { BirthSheet } from './BirthSheet';
@@ -36,7 +36,7 @@ export function LitterCard({ mother, pregnancy }) {
 	const { openSheet } = useOverlays();
 	const { createEditAction, createDeleteAction, saveWithToast } = useRecordActions();
 	const reminders = useRecords({ type: 'reminder', parentId: pregnancy.id });
-	const pups = pregnancy.pupIds.map((id) => herd.animalsById.get(id)).filter(Boolean);
+	const pups = listPups(herd, pregnancy);
 
 	function openBirthSheet() {
 		const separationReminder = reminders?.find(

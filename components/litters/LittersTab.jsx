@@ -20,7 +20,7 @@ export function LittersTab({ animal }) {
 			items={pregnancies}
 			renderItem={(pregnancy) => <LitterCard mother={animal} pregnancy={pregnancy} />}
 			addLabel="Add pregnancy"
-			addSheet={<PregnancySheet motherId={animal.id} />}
+			addSheet={!isExpecting && <PregnancySheet motherId={animal.id} />}
 			emptyState={{
 				icon: Baby,
 				title: 'No litters',

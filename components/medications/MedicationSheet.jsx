@@ -3,15 +3,18 @@ import { EditorSheet } from '@/components/ui/form/Form';
 import { SegmentedField } from '@/components/ui/form/SegmentedField';
 import { NumberField, TextField } from '@/components/ui/form/TextField';
 import { DOSE_UNIT_LABELS } from '@/constants/options';
+import { useAccount } from '@/context/AccountProvider';
 import { useToday } from '@/context/ClockProvider';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { createEvenlySpacedTimes, reviseMedication } from '@/lib/care/courses';
 import { medicationSchema } from '@/schemas/medication';
+import { getRecord } from '@/store/recordReads';
 import { DoseTimesField } from './DoseTimesField';
 
 export function MedicationSheet({ record, animalId }) {
 	const today = useToday();
-	const { form, saveRecord } = useRecordForm({
+	const { store } = useAccount();
+	const { form, id, pickChanges } = useRecordForm({
 		type: 'medication',
 		record,
 		newRecord: {
@@ -30,11 +33,17 @@ export function MedicationSheet({ record, animalId }) {
 		form.setValue('times', createEvenlySpacedTimes(dosesPerDay), { shouldValidate: true });
 	}
 
+	async function saveMedication(fields) {
+		const storedMedication = (await store.runQuery((scope) => getRecord(scope, id))) ?? record;
+		const medication = { ...storedMedication, ...pickChanges(fields), type: 'medication', id };
+		await store.saveRecords([reviseMedication(storedMedication, medication, today)]);
+	}
+
 	return (
 		<EditorSheet
 			title={record ? 'Edit medication' : 'New medication'}
 			form={form}
-			onSave={(fields) => saveRecord(reviseMedication(record, fields, today))}
+			onSave={saveMedication}
 		>
 			<TextField name="name" label="Medicine" autoFocus={!record} autoCorrect={false} />
 			<NumberField

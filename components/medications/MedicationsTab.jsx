@@ -9,6 +9,7 @@ import { Caption, Text } from '@/components/ui/Text';
 import { useCurrentMinute, useToday } from '@/context/ClockProvider';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import {
+	describePastSchedules,
 	formatCoursePeriod,
 	formatDosage,
 	getCourseStatus,
@@ -16,6 +17,7 @@ import {
 } from '@/lib/care/courses';
 import { formatCourseTotals, formatProgress, listDoses } from '@/lib/care/doses';
 import { sortByKey } from '@/lib/collections';
+import { formatDay } from '@/lib/dateFormat';
 import { capitalizeText, joinDetails } from '@/lib/textFormat';
 import { readCourseHistories } from '@/store/careReads';
 import { listRecords } from '@/store/recordReads';
@@ -72,11 +74,17 @@ function MedicationCard({ animal, medication, course, status, history }) {
 	return (
 		<RecordCard
 			title={medication.name}
-			detail={joinDetails([formatDosage(medication), formatCoursePeriod(medication, today)])}
+			detail={joinDetails([
+				formatDosage(medication),
+				formatCoursePeriod(course.endDate >= course.startDate ? course : medication, today),
+			])}
 			actions={actions}
 			footer={doseRows}
 		>
 			{medication.note ? <Text>{medication.note}</Text> : null}
+			{describePastSchedules(medication, (day) => formatDay(day, today)).map((text) => (
+				<Caption key={text}>{text}</Caption>
+			))}
 			<Caption>
 				{joinDetails([
 					formatCourseTotals(course, history, currentMinute),

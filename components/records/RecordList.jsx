@@ -24,7 +24,7 @@ export function RecordList({
 			header={
 				items?.length > 0 && (
 					<>
-						<Button {...addAction} />
+						{addSheet && <Button {...addAction} />}
 						{header}
 					</>
 				)

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { GroupFilterChips } from '@/components/herd/GroupFilterChips';
 import { InstantInput } from '@/components/ui/form/DateFields';
 import { List } from '@/components/ui/List';
@@ -13,12 +13,12 @@ import { EMPTY_DRAFT, listDraftEntries } from '@/lib/weight/weighIn';
 import { useWeighIn } from './useWeighIn';
 import { WeighInRow } from './WeighInRow';
 
-const ESTIMATED_ROW_HEIGHT = 72;
+const INVALID_FILTER = 'invalid';
 
 export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 	const herd = useHerd();
 	const currentMinute = useCurrentMinute();
-	const listRef = useRef(null);
+	const [invalidAnimals, setInvalidAnimals] = useState([]);
 	const { draft, entries, error, isSaving, updateDraft, changeText, saveWeighIn } = useWeighIn(
 		initialDraft,
 		onSaved,
@@ -27,6 +27,8 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 	const [filterId, setFilterId] = useState(isResumed ? ALL_ANIMALS_FILTER : initialFilterId);
 
 	const filters = listGroupFilters(herd);
+	if (invalidAnimals.length > 0)
+		filters.splice(1, 0, { id: INVALID_FILTER, name: 'To check', animals: invalidAnimals });
 	const { id: selectedFilterId, animals } = filters.find(({ id }) => id === filterId) ?? filters[0];
 	const [focusRequest, setFocusRequest] = useState({
 		index: animals.findIndex(({ id }) => !draft.readings[id]?.text),
@@ -41,13 +43,12 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 		setFocusRequest({ index: 0 });
 	}
 
-	function saveOrShowInvalidRow() {
-		const invalidEntry = entries.find((entry) => entry.grams === null);
-		if (!invalidEntry) return saveWeighIn();
-		const index = herd.activeAnimals.findIndex(({ id }) => id === invalidEntry.animalId);
-		setFilterId(ALL_ANIMALS_FILTER);
-		setFocusRequest({ index, isInvalid: true });
-		listRef.current.scrollToOffset({ offset: index * ESTIMATED_ROW_HEIGHT });
+	function saveOrShowInvalidRows() {
+		const invalidEntries = entries.filter((entry) => entry.grams === null);
+		if (invalidEntries.length === 0) return saveWeighIn();
+		setInvalidAnimals(invalidEntries.map((entry) => herd.animalsById.get(entry.animalId)));
+		setFilterId(INVALID_FILTER);
+		setFocusRequest({ index: 0, isInvalid: true });
 	}
 
 	const header = (
@@ -77,10 +78,10 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 			isSaving={isSaving}
 			errorMessage={error && getUserMessage(error)}
 			onDiscard={() => updateDraft(EMPTY_DRAFT)}
-			onSave={saveOrShowInvalidRow}
+			onSave={saveOrShowInvalidRows}
 		>
 			<List
-				ref={listRef}
+				key={invalidAnimals.length}
 				items={animals}
 				renderItem={(animal, index) => (
 					<WeighInRow

@@ -10,6 +10,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecords } from '@/hooks/useStoreQuery';
 import { validatePastInstant } from '@/lib/dateValidation';
 import { getAnimalName } from '@/lib/herd/animalFacts';
+import { formatEditableNumber } from '@/lib/textFormat';
 import {
 	createTypoQuestion,
 	describeChangeFrom,
@@ -33,7 +34,7 @@ export function WeightSheet({ record: entry, animalId = entry.animalId }) {
 	const today = useToday();
 	const { requestConfirmation } = useOverlays();
 	const entries = useRecords({ type: 'weightEntry', parentId: animalId }) ?? [];
-	const initialText = entry ? String(convertGrams(entry.grams, unit)) : '';
+	const initialText = entry ? formatEditableNumber(convertGrams(entry.grams, unit)) : '';
 
 	// Ounces are rounded for display, so parsing an untouched field could change the stored grams.
 	function resolveGrams(weightText) {

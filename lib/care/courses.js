@@ -30,6 +30,14 @@ export function limitCourseToAnimal(medication, animal) {
 		: { ...medication, endDate: lastDay };
 }
 
+/** Returns the edits that keep the courses that archiving ended from restarting when `animal` returns. */
+export function endInterruptedCourses(medications, animal, today) {
+	if (animal.statusDate === today) return [];
+	return medications
+		.map((medication) => limitCourseToAnimal(medication, animal))
+		.filter((course, index) => course !== medications[index] && course.startDate <= course.endDate);
+}
+
 /** Lists the `{ slot, time }` of a medication or of one of its past schedules. */
 export function listSlots({ times, slots }) {
 	return times.map((time, index) => ({
@@ -43,10 +51,7 @@ export function getScheduleOnDay(medication, day) {
 	return medication.pastSchedules?.find((schedule) => day <= schedule.lastDay) ?? medication;
 }
 
-/**
- * An unchanged time keeps its slot. The new times take the slots of the removed times in order, so
- * that moving a dose that was given today does not make it due again, and then unused slots.
- */
+/** An unchanged or moved time keeps its slot. When the number of doses changes, new times get new slots. */
 function assignSlots(previousMedication, times) {
 	const previousSlots = listSlots(previousMedication);
 	const slotsByTime = new Map(previousSlots.map(({ time, slot }) => [time, slot]));
@@ -57,7 +62,10 @@ function assignSlots(previousMedication, times) {
 		previousMedication.highestSlot ?? 0,
 		...slotsByTime.values(),
 	);
-	const freeSlots = [...vacatedSlots, ...createRange(previousHighestSlot + 1, times.length)];
+	const freeSlots =
+		times.length === previousSlots.length
+			? vacatedSlots
+			: createRange(previousHighestSlot + 1, times.length);
 
 	const slots = times.map((time) => slotsByTime.get(time) ?? freeSlots.shift());
 	return { slots, highestSlot: Math.max(previousHighestSlot, ...slots) };
@@ -93,10 +101,16 @@ export function formatDose({ doseAmount, doseUnit }) {
 }
 
 /** "0.25 ml twice a day" */
-export function formatDosage(medication) {
-	const frequency =
-		{ 1: 'once', 2: 'twice' }[medication.dosesPerDay] ?? `${medication.dosesPerDay} times`;
-	return `${formatDose(medication)} ${frequency} a day`;
+export function formatDosage(schedule) {
+	const doseCount = schedule.times.length;
+	return `${formatDose(schedule)} ${{ 1: 'once', 2: 'twice' }[doseCount] ?? `${doseCount} times`} a day`;
+}
+
+/** One "Until 6 Jan: 0.25 ml twice a day" for each earlier schedule, newest first. */
+export function describePastSchedules(medication, formatLastDay) {
+	return (medication.pastSchedules ?? [])
+		.map((schedule) => `Until ${formatLastDay(schedule.lastDay)}: ${formatDosage(schedule)}`)
+		.reverse();
 }
 
 export function formatCoursePeriod({ startDate, endDate }, today) {

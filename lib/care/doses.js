@@ -5,12 +5,15 @@ import {
 	createLocalDate,
 	getLocalDay,
 	getLocalTimeOfDay,
+	shiftTimeOfDay,
 } from '../dates.js';
 import { formatCount, formatNumber } from '../textFormat.js';
 import { getCourseStatus, getScheduleOnDay, listSlots } from './courses.js';
 
+const EARLY_DOSE_MINUTES = 180;
+
 /** Derived, so that two phones that tick the same dose write the same record. */
-export function createDoseRecordId(medicationId, day, slot) {
+function createDoseRecordId(medicationId, day, slot) {
 	return `${medicationId}:${day}:${slot}`;
 }
 
@@ -30,28 +33,47 @@ export function createDoseRecord(medication, day, { slot, time }, givenAt) {
 	};
 }
 
+/** Picks the last dose that was due by about `time`, or else the first. */
+function findReplacedIndex(dueDoses, time) {
+	const latestTime = shiftTimeOfDay(time, EARLY_DOSE_MINUTES);
+	return Math.max(
+		0,
+		dueDoses.findLastIndex((dose) => dose.time <= latestTime),
+	);
+}
+
 /**
  * Lists the `{ slot, time, record, isOverdue }` of `medication` on `day`, in time order. A given dose
- * keeps the time that it was given for, also when the schedule no longer has it.
+ * keeps the time that it was given for. If the schedule has since lost that slot, the dose replaces a
+ * scheduled one, so that the day never asks for more doses than were prescribed.
  */
 export function listDoses(medication, day, doseRecords, currentTime) {
 	const slots =
 		getCourseStatus(medication, day) === 'active'
 			? listSlots(getScheduleOnDay(medication, day))
 			: [];
-	const dosesBySlot = new Map(
-		slots.map(({ slot, time }) => [
+	const findSlot = (doses, slot) => doses.find((dose) => dose.slot === slot);
+
+	const givenDoses = doseRecords
+		.filter((record) => record.medicationId === medication.id && record.date === day)
+		.map((record) => ({
+			slot: record.slot,
+			time: record.time ?? findSlot(slots, record.slot)?.time ?? getLocalTimeOfDay(record.givenAt),
+			record,
+			isOverdue: false,
+		}));
+	const dueDoses = slots
+		.filter(({ slot }) => !findSlot(givenDoses, slot))
+		.map(({ slot, time }) => ({
 			slot,
-			{ slot, time, record: null, isOverdue: createLocalDate(day, time) < currentTime },
-		]),
-	);
-	for (const record of doseRecords) {
-		if (record.medicationId !== medication.id || record.date !== day) continue;
-		const time =
-			record.time ?? dosesBySlot.get(record.slot)?.time ?? getLocalTimeOfDay(record.givenAt);
-		dosesBySlot.set(record.slot, { slot: record.slot, time, record, isOverdue: false });
+			time,
+			record: null,
+			isOverdue: createLocalDate(day, time) < currentTime,
+		}));
+	for (const { slot, time } of givenDoses) {
+		if (!findSlot(slots, slot)) dueDoses.splice(findReplacedIndex(dueDoses, time), 1);
 	}
-	return sortByKey(dosesBySlot.values(), (dose) => dose.time);
+	return sortByKey([...givenDoses, ...dueDoses], (dose) => dose.time);
 }
 
 /** Returns the days of the course before `today` as `{ from, before }`; `before` is exclusive. */

@@ -17,7 +17,7 @@ export function createDailyTask(fields, createdAt) {
 }
 
 /** Derived, so that two phones that tick the same task write the same record. */
-export function createCompletionId(taskId, day) {
+function createCompletionId(taskId, day) {
 	return `${taskId}:${day}`;
 }
 

@@ -1,4 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
+import { describePastSchedules } from '../care/courses.js';
 import { formatFrequency } from '../care/tasks.js';
 import { getAnimalName } from '../herd/animalFacts.js';
 import { convertGrams } from '../weight/units.js';
@@ -50,6 +51,7 @@ export const CSV_ROW_BUILDERS = {
 		...describeAnimals('animal', medication.animalId, lookups),
 		...pickFields(medication, ['name', 'doseAmount', 'doseUnit', 'dosesPerDay', 'endDate']),
 		times: medication.times.join(LIST_SEPARATOR),
+		earlierDoses: describePastSchedules(medication, String).join(LIST_SEPARATOR),
 		notes: medication.note,
 	}),
 	doseRecord(dose, lookups) {

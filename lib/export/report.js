@@ -93,13 +93,19 @@ function renderWeight(profile, selection, { herd, today }) {
 	];
 }
 
-function renderCurrentState({ medications, historiesById, openLogs }, lookups) {
+function indexCourseTotals({ medications, historiesById }, currentTime) {
+	return new Map(
+		medications.map((course) => [
+			course.id,
+			formatCourseTotals(course, historiesById[course.id], currentTime),
+		]),
+	);
+}
+
+function renderCurrentState({ medications, openLogs }, lookups) {
 	const medicationRows = medications
 		.filter((medication) => getCourseStatus(medication, lookups.today) === 'active')
-		.map((medication) => ({
-			...REPORT_ROW_BUILDERS.medication(medication),
-			'So far': formatCourseTotals(medication, historiesById[medication.id], lookups.currentTime),
-		}));
+		.map((medication) => REPORT_ROW_BUILDERS.medication(medication, lookups));
 	return [
 		renderTable('Current medicines', medicationRows),
 		renderTable('Open concerns', openLogs.map(REPORT_ROW_BUILDERS.healthLog).reverse()),
@@ -137,25 +143,29 @@ export async function buildReport(
 			listSectionIds(record, lookups).map((sectionId) => ({ sectionId, record })),
 		);
 	const placementsBySectionId = groupItems(placements, (placement) => placement.sectionId);
-	const renderSectionRecords = (sectionId) =>
-		renderRecordTables(
-			(placementsBySectionId.get(sectionId) ?? []).map(({ record }) => record),
-			lookups,
-		);
+	const listSectionRecords = (sectionId) =>
+		(placementsBySectionId.get(sectionId) ?? []).map(({ record }) => record);
 
 	const contents = [];
 	for (const animal of animals) {
 		await reportProgress(contents.length / animals.length);
 		const profile = await readProfile(animal);
+		const animalLookups = {
+			...lookups,
+			courseTotalsById: indexCourseTotals(profile, lookups.currentTime),
+		};
 		contents.push([
 			renderProfile(profile, lookups),
 			renderWeight(profile, selection, lookups),
-			renderCurrentState(profile, lookups),
-			renderSectionRecords(animal.id),
+			renderCurrentState(profile, animalLookups),
+			renderRecordTables(listSectionRecords(animal.id), animalLookups),
 		]);
 	}
 	if (placementsBySectionId.has(HERD_SECTION))
-		contents.push([html`<h1>The herd</h1>`, renderSectionRecords(HERD_SECTION)]);
+		contents.push([
+			html`<h1>The herd</h1>`,
+			renderRecordTables(listSectionRecords(HERD_SECTION), lookups),
+		]);
 
 	return html`<!doctype html>
 		<html lang="en">

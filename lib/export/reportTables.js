@@ -4,7 +4,7 @@ import {
 	REMINDER_KIND_LABELS,
 	SEVERITY_LABELS,
 } from '../../constants/options.js';
-import { formatDosage, formatDose } from '../care/courses.js';
+import { describePastSchedules, formatDosage, formatDose } from '../care/courses.js';
 import { formatTaskSchedule, getTaskScopeName } from '../care/tasks.js';
 import { listVisitFacts } from '../care/visits.js';
 import { formatDayAs, formatInstantTime, formatTimeOfDay } from '../dateFormat.js';
@@ -51,12 +51,15 @@ export const REPORT_ROW_BUILDERS = {
 		]),
 		Notes: log.text,
 	}),
-	medication: (medication) => ({
-		Medicine: medication.name,
-		Dose: `${formatDosage(medication)}\n${medication.times.map((time) => formatTimeOfDay(time)).join(', ')}`,
+	medication: (medication, { courseTotalsById }) => ({
+		Medicine: joinDetails([medication.name, medication.note]),
+		Dose: [
+			`${formatDosage(medication)} (${medication.times.map((time) => formatTimeOfDay(time)).join(', ')})`,
+			...describePastSchedules(medication, formatReportDay),
+		].join('\n'),
 		From: renderDay(medication.startDate),
 		To: medication.endDate ? renderDay(medication.endDate) : 'Ongoing',
-		Note: medication.note,
+		Doses: courseTotalsById.get(medication.id),
 	}),
 	pregnancy: (pregnancy, { herd, today }) => ({
 		From: renderDay(pregnancy.startDate),

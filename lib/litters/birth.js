@@ -2,6 +2,7 @@ import { addDays, createLocalDate } from '../dates.js';
 import { validatePastDay } from '../dateValidation.js';
 import { stampChangedLinks } from '../family/parentLinks.js';
 import { DEFAULT_REMINDER_TIME } from '../reminders/sourceReminders.js';
+import { formatCount } from '../textFormat.js';
 
 const SEPARATION_AGE_DAYS = 21;
 
@@ -13,19 +14,30 @@ export function createSeparationReminderId(pregnancyId) {
 	return `${pregnancyId}-separation`;
 }
 
+export function listPups(herd, pregnancy) {
+	return pregnancy.pupIds.map((id) => herd.animalsById.get(id)).filter(Boolean);
+}
+
 /** `pregnancy` is undefined for a surprise litter, and afterwards starts on its birth date. */
 function hasOwnStart(pregnancy) {
 	return Boolean(pregnancy) && pregnancy.startDate !== pregnancy.birthDate;
 }
 
-export function validateBirth(pregnancy, { birthDate, pupCount, stillbornCount }, today) {
+function validatePupCount(pupCount, stillbornCount, profileCount) {
+	if (pupCount < profileCount)
+		return `This litter has ${formatCount(profileCount, 'pup profile')}. Delete any made by mistake first.`;
+	return pupCount === 0 && !stillbornCount ? 'Enter how many pups were born.' : null;
+}
+
+export function validateBirth({ herd, pregnancy, today }, { birthDate, pupCount, stillbornCount }) {
+	const profileCount = pregnancy ? listPups(herd, pregnancy).length : 0;
 	const isBeforeStart = hasOwnStart(pregnancy) && birthDate < pregnancy.startDate;
 	const startName = pregnancy?.startKind === 'mating' ? 'the mating' : 'you noticed the pregnancy';
 	return {
 		birthDate: isBeforeStart
 			? `The birth can’t be before ${startName}.`
 			: validatePastDay(birthDate, today),
-		pupCount: !pupCount && !stillbornCount && 'Enter how many pups were born.',
+		pupCount: validatePupCount(pupCount ?? 0, stillbornCount, profileCount),
 	};
 }
 
@@ -51,7 +63,7 @@ function correctPups(herd, pregnancy, litter, savedAt) {
 	const changedFields = ['birthDate', 'fatherId'].filter(
 		(field) => (pregnancy[field] ?? null) !== litter[field],
 	);
-	const pups = pregnancy.pupIds.map((id) => herd.animalsById.get(id)).filter(Boolean);
+	const pups = listPups(herd, pregnancy);
 	return pups.flatMap((pup) => {
 		const fields = changedFields.filter(
 			(field) => (pup[field] ?? null) === (pregnancy[field] ?? null),

@@ -1,7 +1,7 @@
 import { groupItems, sortByKey } from '../collections.js';
 import { createLocalDate, getLocalDay } from '../dates.js';
 import { formatCount, formatList } from '../textFormat.js';
-import { indexTicks, listPendingDays } from './occurrences.js';
+import { listPendingDays } from './occurrences.js';
 import { listReminders, REMINDERS_PATH } from './reminders.js';
 
 /** iOS discards pending notifications beyond this number. */
@@ -33,7 +33,7 @@ function describeReminders(reminders) {
 export function planNotifications(records, currentTime) {
 	const today = getLocalDay(currentTime);
 	// One more day for a time that has passed today, and one to detect that the limit is exceeded.
-	const options = { today, tickIds: indexTicks(records), maxCount: MAX_NOTIFICATIONS + 2 };
+	const options = { today, records, maxCount: MAX_NOTIFICATIONS + 2 };
 	const occurrences = listReminders(records, today)
 		.flatMap((reminder) =>
 			listPendingDays(reminder, options).map((day) => ({

@@ -1,5 +1,5 @@
-import { createDoseRecord, createDoseRecordId } from '../care/doses.js';
-import { createCompletion, createCompletionId, matchesWeekdays } from '../care/tasks.js';
+import { createDoseRecord, listDoses } from '../care/doses.js';
+import { createCompletion, matchesWeekdays } from '../care/tasks.js';
 import { sortByKey } from '../collections.js';
 import { addDays } from '../dates.js';
 import { createOverride, listReminders } from './reminders.js';
@@ -7,24 +7,16 @@ import { createOverride, listReminders } from './reminders.js';
 /** How long a done reminder or a past follow-up stays in the list. */
 export const RECENT_DAY_COUNT = 30;
 
-export function indexTicks({ doseRecords, completions }) {
-	return new Set([
-		...doseRecords.map(({ medicationId, date, slot }) =>
-			createDoseRecordId(medicationId, date, slot),
-		),
-		...completions.map(({ taskId, date }) => createCompletionId(taskId, date)),
-	]);
-}
-
-function isDoneOnDay({ source, dose, doneDay }, day, tickIds) {
-	if (!source) return doneDay === day;
-	return tickIds.has(
-		dose ? createDoseRecordId(source.id, day, dose.slot) : createCompletionId(source.id, day),
+function isDoneToday({ source, dose, doneDay }, { doseRecords, completions }, today) {
+	if (!source) return doneDay === today;
+	if (!dose) return completions.some(({ taskId, date }) => taskId === source.id && date === today);
+	return !listDoses(source, today, doseRecords).some(
+		({ slot, record }) => slot === dose.slot && !record,
 	);
 }
 
 /** Lists up to `maxCount` days on which `reminder` is still to do. A repeating one starts at `today`. */
-export function listPendingDays(reminder, { today, tickIds, maxCount }) {
+export function listPendingDays(reminder, { records, today, maxCount }) {
 	if (reminder.done || reminder.dismissed) return [];
 	if (reminder.repeat === 'none') return [reminder.day];
 
@@ -35,8 +27,8 @@ export function listPendingDays(reminder, { today, tickIds, maxCount }) {
 		day = addDays(day, 1)
 	) {
 		if (reminder.lastDay && day > reminder.lastDay) break;
-		if (matchesWeekdays(reminder.weekdays, day) && !isDoneOnDay(reminder, day, tickIds))
-			days.push(day);
+		const isDone = day === today && isDoneToday(reminder, records, today);
+		if (matchesWeekdays(reminder.weekdays, day) && !isDone) days.push(day);
 	}
 	return days;
 }
@@ -47,9 +39,8 @@ export function listPendingDays(reminder, { today, tickIds, maxCount }) {
  */
 export function buildAgenda(records, today) {
 	const reminders = listReminders(records, today);
-	const tickIds = indexTicks(records);
 	const pendingItems = reminders.flatMap((reminder) =>
-		listPendingDays(reminder, { today, tickIds, maxCount: 1 }).map((day) => ({
+		listPendingDays(reminder, { records, today, maxCount: 1 }).map((day) => ({
 			id: reminder.id,
 			reminder,
 			day,

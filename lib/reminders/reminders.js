@@ -1,28 +1,40 @@
 import { indexById } from '../collections.js';
-import {
-	addDays,
-	countDaysBetween,
-	createLocalDate,
-	getLocalDay,
-	getLocalTimeOfDay,
-	getMinuteOfDay,
-	shiftTimeOfDay,
-} from '../dates.js';
+import { createLocalDate, getLocalDay, getLocalTimeOfDay } from '../dates.js';
 import { listSourceReminders } from './sourceReminders.js';
 
 export const REMINDERS_PATH = '/reminders';
 
-/** A changed time is kept as an offset, so the reminder still moves with its source. */
+function getStoredSchedule({ fireAt, time }) {
+	return { day: getLocalDay(fireAt), time: time ?? getLocalTimeOfDay(fireAt) };
+}
+
+/** The part of the source that decides when its reminder fires. */
+function getSourceSchedule({ repeat, day, time }) {
+	return repeat === 'none' ? day : time;
+}
+
+/**
+ * The owner's title always stays. Their date and time stay until the source is rescheduled, which also
+ * makes a one-off reminder new again: neither done nor deleted.
+ */
 function applyOverride(original, override) {
-	if (!override) return { ...original, original, done: false, dismissed: false };
+	const reminder = { ...original, original, done: false, dismissed: false };
+	if (!override) return reminder;
+
+	const isOneOff = original.repeat === 'none';
+	const title = override.title === override.sourceTitle ? original.title : override.title;
+	const dismissed = Boolean(override.dismissed);
+	if (override.sourceSchedule !== getSourceSchedule(original)) {
+		return { ...reminder, title, dismissed: dismissed && !isOneOff };
+	}
+	const { day, time } = getStoredSchedule(override);
 	return {
-		...original,
-		original,
-		title: override.title === override.sourceTitle ? original.title : override.title,
-		day: addDays(original.day, override.offsetDays ?? 0),
-		time: shiftTimeOfDay(original.time, override.offsetMinutes ?? 0),
-		done: override.done && override.sourceDay === original.day,
-		dismissed: Boolean(override.dismissed),
+		...reminder,
+		title,
+		dismissed,
+		done: override.done,
+		day: isOneOff ? day : original.day,
+		time,
 	};
 }
 
@@ -43,9 +55,8 @@ export function createOverride(reminder, changes) {
 		done,
 		dismissed,
 		sourceTitle: original.title,
-		sourceDay: original.day,
-		offsetDays: countDaysBetween(original.day, day),
-		offsetMinutes: getMinuteOfDay(time) - getMinuteOfDay(original.time),
+		sourceSchedule: getSourceSchedule(original),
+		time,
 	};
 }
 
@@ -53,8 +64,7 @@ function convertCustomRecord(record) {
 	return {
 		...record,
 		record,
-		day: getLocalDay(record.fireAt),
-		time: record.time ?? getLocalTimeOfDay(record.fireAt),
+		...getStoredSchedule(record),
 		weekdays: [],
 		path: REMINDERS_PATH,
 	};

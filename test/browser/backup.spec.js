@@ -110,6 +110,20 @@ test('a waiting edit survives a revoked sign-in', async ({ app, context, server 
 	await expect.poll(() => server.database('records').where({ owner_id: owner.id })).toHaveLength(2);
 });
 
+test('an open form keeps a change that synced meanwhile', async ({ app, page, server }) => {
+	const { owner } = await app.openSignedIn({ records, path: '/animals/animal' });
+	await app.chooseMenuItem('Biscuit', 'Edit');
+	await app.fillField('Name', 'Clover');
+	await server.createSession({
+		email: owner.email,
+		records: [{ ...records[0], sex: 'male', updatedAt: new Date().toISOString() }],
+	});
+	await page.clock.fastForward('01:00');
+	await app.expectText(/^Male$/);
+	await app.saveSheet();
+	await expect(app.getButton('Clover Male')).toBeVisible();
+});
+
 test('signing out with a change waiting asks first', async ({ app, context }) => {
 	await app.openSignedIn({ path: '/more/settings' });
 	await app.expectText('Backed up just now');

@@ -148,6 +148,15 @@ describe('the report', () => {
 		expect(report).not.toContain('<script');
 	});
 
+	test('states the dose that applied before a change', async () => {
+		const pastSchedules = [
+			{ lastDay: '2026-06-01', doseAmount: 0.1, doseUnit: 'ml', times: ['08:00'] },
+		];
+		expect(
+			await exportText([animal, createRecord('medication', { pastSchedules })], { format: 'pdf' }),
+		).toContain('Until 1 Jun 2026: 0.1 ml once a day');
+	});
+
 	test('contains the weight warning', async () => {
 		const weights = [
 			createRecord('weightEntry', { measuredAt: '2026-05-25T09:00:00Z' }),

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { matchesSearch } from '@/lib/textFormat';
+import { formatEditableNumber, matchesSearch } from '@/lib/textFormat';
 import { Chip, ChipRow } from '../Chip';
 import { Input } from '../Input';
 import { FieldFrame } from './Field';
@@ -19,7 +19,7 @@ export function TextField({
 		field: { ref, value, onChange, onBlur },
 		fieldState,
 	} = useController({ name });
-	const text = String(value ?? '');
+	const text = typeof value === 'number' ? formatEditableNumber(value) : (value ?? '');
 	const matchingSuggestions = suggestions.filter(
 		(suggestion) => suggestion !== text && matchesSearch(suggestion, text),
 	);

@@ -23,9 +23,9 @@ test('a noticed pregnancy has no due dates', () => {
 });
 
 test('a birth cannot precede the mating', () => {
-	expect(
-		validateBirth(pregnancy, { ...birth, birthDate: '2027-02-28' }, '2027-05-03').birthDate,
-	).toBe('The birth can’t be before the mating.');
+	expect(validateBirth(options, { ...birth, birthDate: '2027-02-28' }).birthDate).toBe(
+		'The birth can’t be before the mating.',
+	);
 });
 
 test('a pup gets its parents, birth date and group', () => {
@@ -60,4 +60,14 @@ test('the separation reminder is at 09:00, three weeks after the birth', () => {
 	expect(
 		planSeparationReminder({ litter: { id: 'litter', ...birth }, mother, isEnabled: true }),
 	).toMatchObject([{ fireAt: '2027-05-24T09:00:00.000Z' }]);
+});
+
+test('the pup count cannot fall below the number of profiles', () => {
+	const [litter, pup] = planBirth(options);
+	expect(
+		validateBirth(
+			{ herd: buildHerd({ animals: [pup] }), pregnancy: litter },
+			{ ...birth, pupCount: 0 },
+		).pupCount,
+	).toMatch('1 pup profile');
 });

@@ -148,26 +148,26 @@ describe('the owner’s change to a follow-up reminder', () => {
 	const overrideWith = (changes) =>
 		createOverride(listReminders(groupRecords([animal, visit]), TODAY)[0], changes);
 
-	test('keeps its offset when the follow-up moves', () => {
-		expect(
-			listUtcFireTimes([movedVisit, overrideWith({ day: '2027-01-13', time: '18:00' })]),
-		).toEqual(['2027-01-20T18:00']);
+	test.each([
+		[{ day: '2027-01-13', time: '18:00' }, ['2027-01-13T18:00']],
+		[{ dismissed: true }, []],
+		[{ done: true }, []],
+	])('%j survives another edit of the visit', (changes, expected) => {
+		expect(listUtcFireTimes([{ ...visit, reason: 'Teeth' }, overrideWith(changes)])).toEqual(
+			expected,
+		);
 	});
+
+	test.each([{ day: '2027-01-21' }, { dismissed: true }, { done: true }])(
+		'%j gives way to a new follow-up date',
+		(changes) => {
+			expect(listUtcFireTimes([movedVisit, overrideWith(changes)])).toEqual(['2027-01-21T09:00']);
+		},
+	);
 
 	test('keeps its title', () => {
 		expect(createPlan([animal, movedVisit, overrideWith({ title: 'Teeth' })])).toMatchObject([
 			{ title: 'Teeth' },
 		]);
-	});
-
-	test('keeps it deleted', () => {
-		expect(listUtcFireTimes([movedVisit, overrideWith({ dismissed: true })])).toEqual([]);
-	});
-
-	test('marks only that follow-up date done', () => {
-		const override = overrideWith({ done: true });
-		expect([listUtcFireTimes([visit, override]), listUtcFireTimes([movedVisit, override])]).toEqual(
-			[[], ['2027-01-21T09:00']],
-		);
 	});
 });
