@@ -32,6 +32,7 @@ function createOwnerEndpoints(sendRequest) {
 			};
 			return new Uint8Array(await sendRequest(config));
 		},
+		listMissingPhotoKeys: async () => (await sendRequest({ url: '/media' })).missingKeys,
 		deleteUnreferencedPhoto: (key) =>
 			sendRequest({ method: 'delete', url: `/media/${key}`, params: { unlessReferenced: true } }),
 		changePassword: (data) => sendRequest({ method: 'put', url: '/account/password', data }),

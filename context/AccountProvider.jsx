@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { subscribeToForeground, subscribeToReconnect } from '@/device/appEvents';
 import { createPhotoStorage } from '@/device/photoStorage';
 import { createOwnerStore } from '@/store/ownerStore';
+import { createAccountActions } from '@/sync/accountActions';
 import { createNotificationScheduler } from '@/sync/notificationScheduler';
 import { createSyncEngine } from '@/sync/syncEngine';
 import { createQueryClient, invalidateChangedQueries } from './queryClient';
@@ -10,11 +11,12 @@ import { useServices } from './ServicesProvider';
 
 const AccountContext = createContext(null);
 
-function createAccount({ api, database, createPhotoFiles, notifications }, owner) {
+function createAccount(services, owner) {
+	const { api, database, createPhotoFiles, notifications } = services;
 	const store = createOwnerStore({ database, ownerId: owner.id, getCurrentTime: () => Date.now() });
 	const backend = api.createBackend(owner.id);
 	const photoStorage = createPhotoStorage(createPhotoFiles(owner.id));
-	return {
+	const account = {
 		owner,
 		store,
 		backend,
@@ -23,9 +25,16 @@ function createAccount({ api, database, createPhotoFiles, notifications }, owner
 		notificationScheduler: createNotificationScheduler({ store, notifications }),
 		queryClient: createQueryClient(),
 	};
+	return { ...account, ...createAccountActions(services, account) };
 }
 
-function startBackgroundTasks({ store, syncEngine, notificationScheduler, queryClient }) {
+function startBackgroundTasks({
+	store,
+	syncEngine,
+	notificationScheduler,
+	queryClient,
+	finishRequestedDeletion,
+}) {
 	const unsubscribeFunctions = [
 		store.subscribeToChanges((changes) => invalidateChangedQueries(queryClient, changes)),
 		subscribeToReconnect(syncEngine.scheduleSync),
@@ -37,8 +46,8 @@ function startBackgroundTasks({ store, syncEngine, notificationScheduler, queryC
 
 	return function stopBackgroundTasks() {
 		unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-		syncEngine.stopSync();
 		notificationScheduler.stopScheduler();
+		syncEngine.stopSync().then(finishRequestedDeletion);
 	};
 }
 

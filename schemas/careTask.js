@@ -15,7 +15,10 @@ export const careTaskSchema = z.object({
 	category: createEnumSchema(TASK_CATEGORY_LABELS, 'Choose a category.'),
 	groupId: idSchema.nullish(),
 	// As in Date#getDay, 0 is Sunday. An empty list means daily.
-	weekdays: z.array(z.int().min(0).max(6)).refine(hasUniqueItems, 'Choose each weekday once.'),
+	weekdays: z
+		.array(z.int().min(0).max(6))
+		.max(7)
+		.refine(hasUniqueItems, 'Choose each weekday once.'),
 	reminderTime: timeOfDaySchema.nullish(),
 	active: z.boolean(),
 	createdAt: instantSchema.nullish(),

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const SURROGATE_PAIR_OR_INVALID_CHARACTER = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
+const SUPPORTED_YEAR = /^(19|20|21)/;
+const YEAR_MESSAGE = 'Choose a year from 1900 to 2199.';
 const CANONICAL_INSTANT_SUFFIX = /\.\d{3}Z$/;
 
 /** Removes NUL, unpaired surrogates and outer whitespace. */
@@ -65,10 +67,11 @@ export function createPhotoKeysSchema(maxCount) {
 	return z.array(photoKeySchema).max(maxCount, `You can add up to ${maxCount} photos.`);
 }
 
-export const daySchema = z.iso.date('Choose a date.');
+export const daySchema = z.iso.date('Choose a date.').regex(SUPPORTED_YEAR, YEAR_MESSAGE);
 
 export const instantSchema = z.iso
 	.datetime({ offset: true, abort: true, error: 'Choose a date and time.' })
-	.overwrite(normalizeInstant);
+	.overwrite(normalizeInstant)
+	.regex(SUPPORTED_YEAR, YEAR_MESSAGE);
 
 export const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Choose a time.' });

@@ -13,6 +13,7 @@ import {
 } from './fields.js';
 import { acceptTypedNumber, createIntegerSchema } from './typedNumber.js';
 
+const MAX_PAST_SCHEDULES = 300;
 const AMOUNT_MESSAGE = 'Enter an amount above zero.';
 
 export const doseAmountSchema = z.number(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE);
@@ -48,7 +49,10 @@ export const medicationSchema = z
 		slots: slotsSchema,
 		highestSlot: z.int().positive().nullish(),
 		// What applied before each change of dose or times, oldest first.
-		pastSchedules: z.array(pastScheduleSchema).nullish(),
+		pastSchedules: z
+			.array(pastScheduleSchema)
+			.max(MAX_PAST_SCHEDULES, 'This course has changed too often. End it and add a new one.')
+			.nullish(),
 	})
 	.refine((medication) => medication.times.length === medication.dosesPerDay, {
 		path: ['times'],

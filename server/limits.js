@@ -4,6 +4,7 @@ const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 export const MAX_AUTH_BODY_BYTES = 10 * 1024;
 export const MAX_PUSH_BODY_BYTES = 5 * 1024 * 1024;
 export const MAX_RECORD_BYTES = 64 * 1024;
+export const MAX_RECORD_DEPTH = 16;
 export const PULL_PAGE_SIZE = 1000;
 export const PHOTO_QUOTA_BYTES = 2 * 1024 ** 3;
 

@@ -30,7 +30,7 @@ export async function initializeDatabase(connection) {
 	}
 
 	// 32 MiB of page cache holds the indexes of a large herd; the default is 2 MiB.
-	await connection.execAsync('PRAGMA cache_size = -32768');
+	await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -32768');
 	await runTransaction(applyMigrations);
 	return { runQuery, runTransaction };
 }

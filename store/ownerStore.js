@@ -44,7 +44,9 @@ export function createOwnerStore({ database, ownerId, getCurrentTime }) {
 			}
 		});
 		// Deleted rows stay readable in the file's free pages until it is rebuilt.
-		await database.runQuery((connection) => connection.execAsync('VACUUM'));
+		await database.runQuery((connection) =>
+			connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
+		);
 	}
 
 	return {

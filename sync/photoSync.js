@@ -8,6 +8,7 @@ import {
 } from '../store/photos.js';
 
 const PERMANENT_REFUSAL_STATUSES = [400, 413, 415];
+const MAX_FAILED_TRANSFERS = 5;
 
 async function uploadPhoto({ store, backend, photoStorage }, key) {
 	let outcome = { state: 'uploaded' };
@@ -41,6 +42,16 @@ async function deletePhoto({ store, backend, photoStorage }, key) {
 	});
 }
 
+/** The server loses a photo in a rollback, or when an edit that removed it loses to a later edit. */
+async function requeueLostPhotos({ store, backend }) {
+	const uploadedPhotos = await store.runQuery((scope) => listReferencedPhotos(scope, 'uploaded'));
+	if (uploadedPhotos.length === 0) return;
+	const keys = await backend.listMissingPhotoKeys();
+	await store.runTransaction((scope) =>
+		setPhotoState(scope, { keys, fromState: 'uploaded', state: 'waiting' }),
+	);
+}
+
 async function listTransfers(scope) {
 	const waitingPhotos = await listReferencedPhotos(scope, 'waiting');
 	return [
@@ -55,14 +66,15 @@ async function listTransfers(scope) {
  * that edits do not wait behind photos. One photo's error is thrown after the others have been tried.
  */
 export async function syncPhotos(context) {
+	await requeueLostPhotos(context);
 	const errors = [];
 	for (const { key, runTransfer } of await context.store.runQuery(listTransfers)) {
 		if (context.shouldYield()) break;
 		try {
 			await runTransfer(context, key);
 		} catch (error) {
-			if (error.code === 'offline' || error.status === 429) throw error;
 			errors.push(error);
+			if (error.status === 429 || errors.length === MAX_FAILED_TRANSFERS) throw error;
 		}
 	}
 	if (errors.length > 0) throw errors[0];

@@ -1,6 +1,5 @@
 import { MAX_PUSH_RECORDS } from '../constants/limits.js';
 import { listWaitingRecords } from '../store/pendingEdits.js';
-import { setPhotoState } from '../store/photos.js';
 import { applyPushResults } from '../store/pushResults.js';
 import { saveClockOffset } from './clockOffset.js';
 
@@ -9,11 +8,6 @@ async function pushBatch({ store, backend }, records) {
 	await store.runTransaction(async (scope) => {
 		await saveClockOffset(scope, response.serverTime);
 		await applyPushResults(scope, records, response);
-		await setPhotoState(scope, {
-			keys: response.missingPhotoKeys,
-			fromState: 'uploaded',
-			state: 'waiting',
-		});
 	});
 }
 

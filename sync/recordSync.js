@@ -2,7 +2,7 @@ import { UserFacingError } from '../lib/errors.js';
 import { getLocalValue, setLocalValue } from '../store/localValues.js';
 import { clearEdits, countWaitingEdits } from '../store/pendingEdits.js';
 import { replaceRecords } from '../store/serverRecords.js';
-import { pullChanges } from './pull.js';
+import { downloadPages, pullChanges } from './pull.js';
 import { pushEdits } from './push.js';
 
 // A `context` is `{ store, backend, photoStorage, reportProgress, shouldYield }`.
@@ -16,17 +16,6 @@ export async function syncRecords(context) {
 	}
 }
 
-async function downloadAllPages({ backend, reportProgress }) {
-	const pages = [];
-	let recordCount = 0;
-	do {
-		pages.push(await backend.pullRecords(pages.at(-1)?.cursor));
-		recordCount += pages.at(-1).records.length;
-		reportProgress(recordCount);
-	} while (pages.at(-1).hasMore);
-	return pages;
-}
-
 /**
  * Downloads every record, then replaces the local copy in one transaction. Pending edits survive,
  * except those of `discardedIds`, which revert to the server's version.
@@ -34,7 +23,7 @@ async function downloadAllPages({ backend, reportProgress }) {
 export async function restoreRecords(context, discardedIds = []) {
 	// A rolled-back server must first get back what only this phone still has.
 	await syncRecords(context);
-	const pages = await downloadAllPages(context);
+	const pages = await downloadPages(context, null);
 	const { cursor } = pages.at(-1);
 	await context.store.runTransaction(async (scope) => {
 		const isRolledBack =

@@ -28,7 +28,8 @@ export function createSyncEngine({ store, backend, photoStorage }) {
 		store,
 		backend,
 		photoStorage,
-		reportProgress: (downloadedCount) => updateStatus({ downloadedCount }),
+		reportProgress: (recordCount) =>
+			updateStatus({ downloadedCount: status.getValue().downloadedCount + recordCount }),
 		shouldYield: () => enqueue.pendingCount > 0 || !isStarted(),
 	};
 

@@ -6,7 +6,6 @@ import { RowGroup } from '@/components/ui/Card';
 import { useOverlays } from '@/components/ui/OverlayHost';
 import { ActionRow, LinkRow } from '@/components/ui/Row';
 import { useAccount } from '@/context/AccountProvider';
-import { useServices } from '@/context/ServicesProvider';
 import { countUnsavedChanges } from '@/lib/backupStatus';
 import { formatCount } from '@/lib/textFormat';
 import { AsyncActionRow } from './AsyncActionRow';
@@ -29,36 +28,9 @@ function createSignOutConfirmation(unsavedCount) {
 }
 
 export function AccountSection({ backupState }) {
-	const { api, notifications } = useServices();
-	const { owner, backend, store, photoStorage, syncEngine, notificationScheduler } = useAccount();
+	const { owner, signOut, deleteAccount } = useAccount();
 	const { openSheet } = useOverlays();
 	const unsavedCount = countUnsavedChanges(backupState);
-
-	async function endSession() {
-		await notificationScheduler.stopScheduler();
-		await notifications.clearNotifications();
-		await api.clearSession();
-	}
-
-	async function signOut() {
-		// Signing out also works offline; the server's copy of the tokens then expires by itself.
-		await backend.revokeTokens().catch(() => {});
-		await endSession();
-	}
-
-	async function deleteAccount() {
-		// A running sync would write records back after the erase.
-		await syncEngine.stopSync();
-		try {
-			await backend.deleteAccount();
-		} catch (error) {
-			syncEngine.startSync();
-			throw error;
-		}
-		await store.eraseData();
-		await photoStorage.deleteAllPhotos();
-		await endSession();
-	}
 
 	return (
 		<RowGroup>

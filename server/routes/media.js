@@ -5,7 +5,12 @@ import { MAX_PHOTO_BYTES } from '../../constants/limits.js';
 import { photoKeySchema } from '../../schemas/fields.js';
 import { HttpError, parseInput } from '../httpError.js';
 import { runWithAccount } from '../services/account.js';
-import { deleteUnreferencedPhotos, getPhoto, savePhoto } from '../services/photos.js';
+import {
+	deleteUnreferencedPhotos,
+	getPhoto,
+	listMissingKeys,
+	savePhoto,
+} from '../services/photos.js';
 
 const keySchema = z.object({ key: photoKeySchema });
 
@@ -41,6 +46,12 @@ export function createMediaRouter(services) {
 			savePhoto(account, key, request.file.buffer),
 		);
 		response.json({ key });
+	});
+
+	router.get('/', async (request, response) => {
+		response.json({
+			missingKeys: await runWithAccount(services, request.signIn.ownerId, listMissingKeys),
+		});
 	});
 
 	router.get('/:key', async (request, response) => {

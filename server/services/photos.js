@@ -6,10 +6,14 @@ import { PHOTO_QUOTA_BYTES } from '../limits.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
-export async function filterMissingKeys({ scope, mediaStore }, keys) {
-	if (keys.length === 0) return [];
+async function filterMissingKeys({ scope, mediaStore }, keys) {
 	const storedKeys = new Set(await mediaStore.filterStoredKeys(scope, keys));
 	return keys.filter((key) => !storedKeys.has(key));
+}
+
+/** Lists the keys that a record references and that have not been uploaded, or have been lost. */
+export async function listMissingKeys(account) {
+	return filterMissingKeys(account, await account.repository.listReferencedKeys());
 }
 
 /** Idempotent: a second upload of `key` keeps the first content. */
@@ -35,7 +39,7 @@ export async function getPhoto({ scope, mediaStore }, key) {
 
 export async function deleteUnreferencedPhotos({ scope, repository, mediaStore }, keys) {
 	if (keys.length === 0) return;
-	const referencedKeys = new Set(await repository.filterReferencedKeys(keys));
+	const referencedKeys = new Set(await repository.listReferencedKeys());
 	await mediaStore.deletePhotos(
 		scope,
 		keys.filter((key) => !referencedKeys.has(key)),

@@ -1,6 +1,6 @@
 import { MAX_PUSH_RECORDS } from '../../constants/limits.js';
 import { HttpError } from '../httpError.js';
-import { deleteUnreferencedPhotos, filterMissingKeys } from './photos.js';
+import { deleteUnreferencedPhotos } from './photos.js';
 import { mergePushedRecords } from './pushMerge.js';
 
 /** Returns the response body of `POST /sync/push`. */
@@ -16,8 +16,6 @@ export async function pushRecords(account, inputs, currentTime) {
 	await deleteUnreferencedPhotos(account, merge.obsoletePhotoKeys);
 	return {
 		results: merge.results,
-		// A winning edit can reference a photo that a concurrent edit removed; its phone uploads it again.
-		missingPhotoKeys: await filterMissingKeys(account, merge.savedPhotoKeys),
 		latestCursor: new Date(account.repository.getLatestStamp()).toISOString(),
 		serverTime: new Date(currentTime).toISOString(),
 	};

@@ -46,7 +46,7 @@ function createResult(input, { record, error }, mergedById) {
 
 /**
  * Merges `inputs` into `repository`. Returns one result per input, in order, with the photo keys of
- * the versions that were saved and of the versions that lost or were replaced.
+ * the versions that lost or were replaced.
  */
 export async function mergePushedRecords(repository, inputs, currentTime) {
 	const validations = inputs.map((input) => validatePushedRecord(input, currentTime));
@@ -75,7 +75,6 @@ export async function mergePushedRecords(repository, inputs, currentTime) {
 	);
 	return {
 		results: inputs.map((input, index) => createResult(input, validations[index], mergedById)),
-		savedPhotoKeys: changedRecords.flatMap(getPhotoKeys),
 		obsoletePhotoKeys: obsoleteVersions.flatMap(getPhotoKeys),
 	};
 }

@@ -30,11 +30,11 @@ export function createRecordRepository({ connection, ownerId, lastStamp }) {
 		);
 	}
 
-	async function filterReferencedKeys(keys) {
+	async function listReferencedKeys() {
 		const { rows } = await connection.raw(
 			`SELECT key FROM records, jsonb_array_elements_text(photo_keys) AS key
-			WHERE owner_id = ? AND photo_keys IS NOT NULL AND key = ANY(?)`,
-			[ownerId, keys],
+			WHERE owner_id = ? AND photo_keys IS NOT NULL`,
+			[ownerId],
 		);
 		return rows.map((row) => row.key);
 	}
@@ -69,7 +69,7 @@ export function createRecordRepository({ connection, ownerId, lastStamp }) {
 	return {
 		listRecords,
 		listChildren,
-		filterReferencedKeys,
+		listReferencedKeys,
 		saveRecords,
 		getLatestStamp: () => latestStamp,
 	};

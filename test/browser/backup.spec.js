@@ -143,7 +143,7 @@ test('another owner on the same phone sees an empty herd', async ({ app }) => {
 	await app.expectText('Add your first guinea pig');
 });
 
-test.describe('after Delete account', () => {
+test.describe('Delete account', () => {
 	let owner;
 
 	test.beforeEach(async ({ app, page }) => {
@@ -152,18 +152,30 @@ test.describe('after Delete account', () => {
 		await page.waitForFunction(() => localStorage.scheduledNotifications);
 		await openSettingsFromProfile(app);
 		await app.tapButton('Delete account');
-		await app.tapButton('Delete everything');
-		await app.expectText('Send code');
 	});
 
-	test('the same email signs in to an empty app', async ({ app }) => {
+	function listStorageKeys(page) {
+		return page.evaluate(async () => [...Object.keys(localStorage), ...(await caches.keys())]);
+	}
+
+	test('lets the same email sign in to an empty app', async ({ app }) => {
+		await app.tapButton('Delete everything');
 		await app.signInWithCode(owner.email);
 		await app.expectText('Add your first guinea pig');
 	});
 
-	test('no token, notification or photo file is left on the phone', async ({ page }) => {
-		expect(
-			await page.evaluate(async () => [...Object.keys(localStorage), ...(await caches.keys())]),
-		).toEqual([]);
+	test('leaves no token, notification or photo file on the phone', async ({ app, page }) => {
+		await app.tapButton('Delete everything');
+		await app.expectText('Send code');
+		expect(await listStorageKeys(page)).toEqual([]);
+	});
+
+	test('clears the phone even when the server’s response is lost', async ({ app, page }) => {
+		await page.route('**/api/account', async (route) => {
+			await route.fetch();
+			await route.abort();
+		});
+		await app.tapButton('Delete everything');
+		await expect.poll(() => listStorageKeys(page)).toEqual([]);
 	});
 });

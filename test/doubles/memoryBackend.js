@@ -1,7 +1,12 @@
 import { ApiError, createOfflineError } from '../../api/apiError.js';
 import { HttpError } from '../../server/httpError.js';
 import { PULL_PAGE_SIZE } from '../../server/limits.js';
-import { deleteUnreferencedPhotos, getPhoto, savePhoto } from '../../server/services/photos.js';
+import {
+	deleteUnreferencedPhotos,
+	getPhoto,
+	listMissingKeys,
+	savePhoto,
+} from '../../server/services/photos.js';
 import { pushRecords } from '../../server/services/push.js';
 import { createMemoryMediaStore } from './memoryMediaStore.js';
 import { createMemoryRecordRepository } from './memoryRecordRepository.js';
@@ -65,6 +70,7 @@ export function createMemoryServer({
 			uploadPhoto: async (key, blob) =>
 				savePhoto(account, key, new Uint8Array(await blob.arrayBuffer())),
 			downloadPhoto: async (key) => (await getPhoto(account, key)).content,
+			listMissingPhotoKeys: () => listMissingKeys(account),
 			deleteUnreferencedPhoto: (key) => deleteUnreferencedPhotos(account, [key]),
 			deleteAccount,
 		};

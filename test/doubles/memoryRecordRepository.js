@@ -9,10 +9,7 @@ export function createMemoryRecordRepository(state) {
 		listRecords: async (ids) => listAllRecords().filter((record) => ids.includes(record.id)),
 		listChildren: async (ids) =>
 			listAllRecords().filter((record) => ids.includes(getParentId(record))),
-		filterReferencedKeys: async (keys) =>
-			listAllRecords()
-				.flatMap(getPhotoKeys)
-				.filter((key) => keys.includes(key)),
+		listReferencedKeys: async () => listAllRecords().flatMap(getPhotoKeys),
 		async saveRecords(records, currentTime) {
 			const firstStamp = Math.max(currentTime, getLatestStamp() + 1);
 			const savedIds = new Set(records.map((record) => record.id));

@@ -22,6 +22,7 @@ test.each([
 	['post', '/sync/push'],
 	['get', '/sync/pull'],
 	['post', '/media'],
+	['get', '/media'],
 	['get', '/media/photo'],
 	['delete', '/media/photo'],
 	['put', '/account/password'],

@@ -64,6 +64,8 @@ test.each([
 
 test.each([
 	['text over its limit', { notes: 'x'.repeat(2001) }, 'invalid_record'],
+	['a date in the year 9999', { birthDate: '9999-12-31' }, 'invalid_record'],
+	['deep nesting', { extra: JSON.parse('['.repeat(1100) + ']'.repeat(1100)) }, 'record_too_large'],
 	['an oversized unknown field', { extra: 'x'.repeat(MAX_RECORD_BYTES) }, 'record_too_large'],
 ])('a record with %s is rejected', async (_description, fields, code) => {
 	const { body } = await pushBody({ records: [createRecord('animal', fields)] });

@@ -1,7 +1,8 @@
+import { createOfflineError } from '../../api/apiError.js';
 import { restoreRecords, syncRecords } from '../../sync/recordSync.js';
 import { createMemoryServer } from '../doubles/memoryBackend.js';
 import { createPhone } from '../support/phone.js';
-import { createRecord } from '../support/records.js';
+import { createRecord, PNG_BYTES } from '../support/records.js';
 
 const animal = createRecord('animal', { photoKey: 'photo' });
 let currentTime;
@@ -75,4 +76,21 @@ test('a refused photo fails without blocking the others', async () => {
 		waitingPhotoCount: 0,
 		failedPhotos: [{ key: 'corrupt' }],
 	});
+});
+
+test('a photo that gets no response does not block the next one', async () => {
+	const { uploadPhoto } = phone.backend;
+	phone.backend.uploadPhoto = (key, part) =>
+		key === 'photo' ? Promise.reject(createOfflineError()) : uploadPhoto(key, part);
+	await phone.addPhoto('second');
+	await phone.saveRecords(createRecord('animal', { photoKey: 'second' }));
+	await expect(phone.runSync()).rejects.toMatchObject({ code: 'offline' });
+	expect(await phone.getBackupState()).toMatchObject({ waitingPhotoCount: 1 });
+});
+
+test('a server that has lost everything gets the photo back', async () => {
+	await phone.runSync();
+	phone.backend = createMemoryServer().createBackend();
+	await phone.runSync();
+	expect(await phone.backend.downloadPhoto('photo')).toHaveLength(PNG_BYTES.length);
 });

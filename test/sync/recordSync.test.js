@@ -122,17 +122,26 @@ describe('refusals', () => {
 });
 
 describe('restore', () => {
+	function runAfterFirstPage(action) {
+		overrideBackend('pullRecords', async (since, pullRecords) => {
+			const page = await pullRecords(since);
+			if (!since) await action();
+			return page;
+		});
+	}
+
 	test('changes nothing when the download is interrupted', async () => {
 		await saveOnBothPhones(animal, group, weight);
-		phone.reportProgress = () =>
-			overrideBackend('pullRecords', () => Promise.reject(createOfflineError()));
+		runAfterFirstPage(() =>
+			overrideBackend('pullRecords', () => Promise.reject(createOfflineError())),
+		);
 		await expect(restoreRecords(phone)).rejects.toMatchObject({ code: 'offline' });
 		expect(await phone.getRecord(weight.id)).not.toBeNull();
 	});
 
 	test('keeps an edit made during the download', async () => {
 		await saveOnBothPhones(animal);
-		phone.reportProgress = () => phone.saveRecords(weight);
+		runAfterFirstPage(() => phone.saveRecords(weight));
 		await restoreRecords(phone);
 		await phone.runSync();
 		expect(await getServerRecord(weight.id)).not.toBeNull();
