@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { COATS, PALETTES } = require('./constants/palette.js');
 const { version } = require('./package.json');
 
@@ -7,6 +8,14 @@ const CAMERA_PERMISSION =
 	'Cavy Keep uses the camera to add photos to your guinea pigs’ profiles, health logs and vet visits.';
 const PHOTOS_PERMISSION =
 	'Cavy Keep adds the photos you choose to your guinea pigs’ profiles, health logs and vet visits.';
+
+/** Reminders are local, so the app needs no push capability. */
+function removePushEntitlement(config) {
+	return withEntitlementsPlist(config, (entitlements) => {
+		delete entitlements.modResults['aps-environment'];
+		return entitlements;
+	});
+}
 
 module.exports = ({ projectRoot }) => {
 	const getAssetPath = (fileName) =>
@@ -36,12 +45,15 @@ module.exports = ({ projectRoot }) => {
 			// Without it, Android 12 and later may delay a dose reminder.
 			permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
 			blockedPermissions: [
+				'android.permission.ACCESS_WIFI_STATE',
 				'android.permission.READ_EXTERNAL_STORAGE',
 				'android.permission.WRITE_EXTERNAL_STORAGE',
 				'android.permission.SYSTEM_ALERT_WINDOW',
 			],
 		},
 		plugins: [
+			// Listed first, so that it runs after expo-notifications.
+			removePushEntitlement,
 			'expo-router',
 			[
 				'expo-camera',

@@ -22,18 +22,27 @@ export function createNotificationScheduler({ store, notifications }) {
 	const enqueue = pLimit(1);
 	const problem = createObservable(null);
 	let timeoutId;
+	let isScheduleStale = false;
 	let unsubscribeFromStore = null;
 
 	async function applyPlan(plan) {
 		const scheduledIds = await notifications.listScheduledIds();
-		const plannedIds = plan.map((notification) => notification.id);
+		const currentIds = isScheduleStale
+			? []
+			: plan.map(({ id }) => id).filter((id) => scheduledIds.includes(id));
+		isScheduleStale = false;
 		for (const id of scheduledIds) {
-			if (!plannedIds.includes(id)) await notifications.cancelNotification(id);
+			if (!currentIds.includes(id)) await notifications.cancelNotification(id);
 		}
 		for (const notification of plan) {
-			if (!scheduledIds.includes(notification.id))
+			if (!currentIds.includes(notification.id))
 				await notifications.scheduleNotification(notification);
 		}
+	}
+
+	/** Makes the next reconciliation schedule every notification again. */
+	function invalidateSchedule() {
+		isScheduleStale = true;
 	}
 
 	/** Asks once, when the first reminder needs it. Android would allow a second prompt after a refusal. */
@@ -86,5 +95,5 @@ export function createNotificationScheduler({ store, notifications }) {
 		await enqueue(() => {});
 	}
 
-	return { problem, startScheduler, stopScheduler, scheduleReconciliation };
+	return { problem, startScheduler, stopScheduler, scheduleReconciliation, invalidateSchedule };
 }

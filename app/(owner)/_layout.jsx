@@ -11,7 +11,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function OwnerStack() {
 	useNotificationRouting();
-	return <Stack screenOptions={{ headerShown: false }} />;
+	// iOS's swipe back from anywhere would compete with dragging on the chart and the family tree.
+	return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
 
 export default function OwnerLayout() {

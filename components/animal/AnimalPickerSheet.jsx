@@ -91,6 +91,7 @@ export function AnimalPickerSheet({
 				items={sortByKey(animals, (animal) => (preferredSexes.includes(animal.sex) ? 0 : 1))}
 				renderItem={renderAnimal}
 				isJoined
+				automaticallyAdjustKeyboardInsets
 				header={header}
 				empty={<Notice message="There are no guinea pigs to choose from." />}
 			/>

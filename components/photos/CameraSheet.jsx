@@ -31,6 +31,7 @@ export function CameraSheet({ onCapture }) {
 				<CameraView
 					ref={cameraRef}
 					facing="back"
+					responsiveOrientationWhenOrientationLocked
 					style={StyleSheet.absoluteFill}
 					onCameraReady={() => setCameraState('ready')}
 					onMountError={() => setCameraState('failed')}

@@ -18,6 +18,7 @@ import { buildAgenda, createReminderEdit } from '@/lib/reminders/occurrences';
 import { formatCount } from '@/lib/textFormat';
 import { readReminderRecords, REMINDER_TOPICS } from '@/store/careReads';
 import { CustomReminderSheet } from './CustomReminderSheet';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { NotificationProblemNotice } from './NotificationProblemNotice';
 import { ReminderRow } from './ReminderRow';
 
@@ -65,9 +66,12 @@ export function RemindersScreen() {
 				isJoined
 				header={<NotificationProblemNotice />}
 				footer={
-					agenda?.dismissedReminders.length > 0 && (
-						<RestoreRemindersButton reminders={agenda.dismissedReminders} />
-					)
+					<>
+						{agenda?.dismissedReminders.length > 0 && (
+							<RestoreRemindersButton reminders={agenda.dismissedReminders} />
+						)}
+						{agenda?.items.length > 0 && <ExactAlarmNotice />}
+					</>
 				}
 				empty={
 					<FirstPullGate>

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
+import { useSheet } from './OverlayHost';
 import { Text } from './Text';
 import { usePalette } from './usePalette';
 
@@ -11,7 +12,10 @@ export function getBorderClassName({ isInvalid, isActive }) {
 	return isActive ? 'border-primary' : 'border-raised';
 }
 
+/** Takes the focus when `autoFocus` is truthy, and again whenever it changes to another truthy value. */
 export function Input({
+	ref,
+	autoFocus,
 	icon,
 	suffix,
 	isInvalid,
@@ -22,6 +26,13 @@ export function Input({
 }) {
 	const palette = usePalette();
 	const [isFocused, setIsFocused] = useState(false);
+	const inputRef = useRef(null);
+	const canFocus = useSheet()?.canFocus ?? true;
+	useImperativeHandle(ref, () => inputRef.current);
+
+	useEffect(() => {
+		if (autoFocus && canFocus) inputRef.current.focus();
+	}, [autoFocus, canFocus]);
 
 	function handleFocus() {
 		setIsFocused(true);
@@ -42,6 +53,8 @@ export function Input({
 		>
 			{icon && <Icon as={icon} />}
 			<TextInput
+				ref={inputRef}
+				autoFocus={Boolean(autoFocus) && canFocus}
 				aria-invalid={isInvalid}
 				maxFontSizeMultiplier={2}
 				placeholderTextColor={palette.mutedForeground}

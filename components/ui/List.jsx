@@ -53,7 +53,6 @@ export function List({
 			ListEmptyComponent={items ? empty : <Spinner className="p-8" />}
 			ListFooterComponent={items && footer ? <View className="gap-2.5 pt-2">{footer}</View> : null}
 			contentContainerClassName="px-4 pb-8 pt-1"
-			automaticallyAdjustKeyboardInsets
 			keyboardShouldPersistTaps="handled"
 			initialNumToRender={8}
 			maxToRenderPerBatch={6}

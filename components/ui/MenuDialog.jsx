@@ -14,8 +14,8 @@ export function MenuDialog({ portalProps, title, actions, onClose }) {
 			<Dialog.Portal {...portalProps}>
 				<Dialog.Overlay accessible={false} className="absolute inset-0 z-50 justify-end bg-scrim">
 					<Dialog.Content className="mx-auto w-full max-w-column gap-3 rounded-t-2xl bg-background px-4 pt-4">
-						<Dialog.Title asChild>
-							<Text variant="label" tone="muted" numberOfLines={1} className="text-center">
+						<Dialog.Title numberOfLines={1} className="text-center">
+							<Text variant="label" tone="muted">
 								{title}
 							</Text>
 						</Dialog.Title>

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Caption, Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `action` is `{ label, onPress }`. */
 export function Notice({ title, message, icon = Info, tone = 'muted', action, ...props }) {
@@ -35,6 +36,7 @@ export function Notice({ title, message, icon = Info, tone = 'muted', action, ..
 }
 
 export function ErrorNotice({ message }) {
+	useAnnouncement(message);
 	return message ? (
 		<Notice role="alert" tone="danger" icon={CircleAlert} message={message} />
 	) : null;

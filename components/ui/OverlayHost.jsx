@@ -1,9 +1,11 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { createContext, use, useId, useMemo, useRef, useState } from 'react';
-import { Keyboard, Modal, View } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { MenuDialog } from './MenuDialog';
+
+const WINDOW_FOCUS_DELAY_MS = 100;
 
 const OverlayContext = createContext(null);
 const SheetContext = createContext(null);
@@ -12,7 +14,12 @@ const SheetContext = createContext(null);
 function SheetModal({ children }) {
 	const [isOpen, setIsOpen] = useState(true);
 	const closeHandlerRef = useRef(null);
-	const sheet = useMemo(() => ({ closeSheet: () => setIsOpen(false), closeHandlerRef }), []);
+	// Android shows no keyboard for a field that is focused before its window is.
+	const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
+	const sheet = useMemo(
+		() => ({ closeSheet: () => setIsOpen(false), closeHandlerRef, canFocus }),
+		[canFocus],
+	);
 
 	return (
 		<Modal
@@ -20,13 +27,15 @@ function SheetModal({ children }) {
 			aria-label="Sheet"
 			animationType="slide"
 			presentationStyle="pageSheet"
+			onShow={() => setTimeout(() => setCanFocus(true), WINDOW_FOCUS_DELAY_MS)}
 			onRequestClose={() => closeHandlerRef.current?.()}
 		>
-			{/* A sheet that is sliding away must not be saved a second time. */}
-			<SafeAreaProvider style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
+			<SafeAreaProvider>
 				<SheetContext value={sheet}>
 					<OverlayHost>{children}</OverlayHost>
 				</SheetContext>
+				{/* Absorbs a second tap on Save while the sheet slides away. */}
+				{!isOpen && <View collapsable={false} className="absolute inset-0" />}
 			</SafeAreaProvider>
 		</Modal>
 	);
@@ -74,7 +83,9 @@ export function OverlayHost({ children }) {
 	return (
 		<OverlayContext value={overlays}>
 			<View ref={containerRef} className="flex-1 overflow-hidden bg-background">
-				{children}
+				<View aria-hidden={Boolean(dialog)} collapsable={false} className="flex-1">
+					{children}
+				</View>
 				{dialog}
 				<PortalHost name={hostName} />
 			</View>

@@ -14,7 +14,7 @@ export function Screen({ hasTabBar = false, children }) {
 			className="flex-1 bg-background"
 			style={{ paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }}
 		>
-			{/* On iOS each scroll view adjusts its own insets, which also works inside a page sheet. */}
+			{/* On iOS a scroll view with inputs adjusts its own insets, which also works inside a page sheet. */}
 			<KeyboardAvoidingView
 				behavior="padding"
 				enabled={Platform.OS === 'android'}
@@ -29,7 +29,6 @@ export function Screen({ hasTabBar = false, children }) {
 export function ScreenScroll({ className = 'gap-4', ...props }) {
 	return (
 		<ScrollView
-			automaticallyAdjustKeyboardInsets
 			keyboardShouldPersistTaps="handled"
 			contentContainerClassName={clsx('px-4 pb-8 pt-2', className)}
 			{...props}

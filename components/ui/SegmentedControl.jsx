@@ -18,6 +18,8 @@ export function SegmentedControl({ label, labels, value, onChange, className = '
 						onPress={() => onChange(optionValue)}
 					>
 						<View
+							// Android drops the radius of a view that was flattened while unselected.
+							collapsable={false}
 							className={clsx('grow justify-center rounded-[7px] px-1', isSelected && 'bg-primary')}
 						>
 							<Text

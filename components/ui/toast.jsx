@@ -44,7 +44,7 @@ function ToastMessage({ message, onUndo }) {
 				<Text variant="label" numberOfLines={3} className="flex-1 py-2 pr-2">
 					{message}
 				</Text>
-				{onUndo && <Button label="Undo" variant="link" onPress={undoAction} />}
+				{onUndo && <Button label="Undo" variant="link" cancelable={false} onPress={undoAction} />}
 			</View>
 		</View>
 	);
@@ -62,6 +62,8 @@ export function ToastHost() {
 			config={TOAST_CONFIG}
 			type="message"
 			position="bottom"
+			// Its swipe would take over a press on Undo that moves by two points.
+			swipeable={false}
 			bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
 		/>
 	);

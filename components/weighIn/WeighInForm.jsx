@@ -96,6 +96,7 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 					/>
 				)}
 				isJoined
+				automaticallyAdjustKeyboardInsets
 				header={header}
 				// Android cannot focus a clipped row.
 				removeClippedSubviews={false}

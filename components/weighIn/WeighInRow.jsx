@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/animal/Avatar';
 import { Input } from '@/components/ui/Input';
@@ -24,12 +24,7 @@ export const WeighInRow = memo(function WeighInRow({
 	const { weightUnit } = useHerd();
 	const today = useToday();
 	const summary = useRecentWeightSummary(animal.id);
-	const inputRef = useRef(null);
 	const [isTyping, setIsTyping] = useState(false);
-
-	useEffect(() => {
-		if (focusRequest) inputRef.current.focus();
-	}, [focusRequest]);
 
 	const entry = reading?.text.trim() ? convertReading(animal.id, reading, measuredAt) : null;
 	const unit = entry ? reading.unit : weightUnit;
@@ -45,12 +40,11 @@ export const WeighInRow = memo(function WeighInRow({
 	const input = (
 		<View className="w-[36%] max-w-36">
 			<Input
-				ref={inputRef}
 				aria-label={`Weight of ${animal.name}`}
 				value={reading?.text ?? ''}
 				suffix={unit}
 				isInvalid={isComplete && entry?.grams === null}
-				autoFocus={Boolean(focusRequest)}
+				autoFocus={focusRequest}
 				inputMode="decimal"
 				returnKeyType={isLast ? 'done' : 'next'}
 				submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { hasExactAlarmSetting } from '@/device/exactAlarms';
 import { notifications } from '@/device/notifications';
 import { notificationModules } from './support/notificationModules';
 
@@ -54,4 +55,12 @@ test('the tap that launched the app reports its path', () => {
 	});
 	notifications.subscribeToTaps(listener);
 	expect(listener).toHaveBeenCalledWith('/today');
+});
+
+test.each([
+	[30, false],
+	[34, Platform.OS === 'android'],
+])('on system version %i, having an exact alarm setting is %s', (version, expected) => {
+	jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+	expect(hasExactAlarmSetting()).toBe(expected);
 });

@@ -78,3 +78,10 @@ describe('without permission', () => {
 		expect(scheduler.problem.getValue()).toBe('denied');
 	});
 });
+
+test('schedules an unchanged notification again after the schedule is invalidated', async () => {
+	await saveAndReconcile(reminder);
+	scheduler.invalidateSchedule();
+	await saveAndReconcile(reminder);
+	expect(notifications.scheduleNotification).toHaveBeenCalledTimes(2);
+});

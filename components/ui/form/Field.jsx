@@ -7,9 +7,11 @@ import { IconButton } from '../Button';
 import { getBorderClassName } from '../Input';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 import { FormScrollContext } from './Form';
 
 export function FieldFrame({ label, hint, errorMessage, className, children, ...props }) {
+	useAnnouncement(errorMessage);
 	return (
 		<View className={clsx('gap-1.5', className)} {...props}>
 			<Text variant="label" tone="muted" className="px-1">

@@ -17,7 +17,7 @@ export function Form({ form, ...props }) {
 	return (
 		<FormProvider {...form}>
 			<FormScrollContext value={scrollRef}>
-				<ScreenScroll ref={scrollRef} {...props} />
+				<ScreenScroll ref={scrollRef} automaticallyAdjustKeyboardInsets {...props} />
 			</FormScrollContext>
 		</FormProvider>
 	);
