@@ -26,7 +26,7 @@ const importZones = [
 	...LAYERS.slice(0, -1).map((layer, index) => ({ target: layer, from: LAYERS.slice(index + 1) })),
 	{ target: 'components/ui', from: 'components', except: ['./ui'] },
 	{ target: 'server', from: PHONE_LAYERS },
-	{ target: ['index.js', 'startApp.jsx'], from: ['server', 'dev', 'test'] },
+	{ target: ['index.js', 'routes.js', 'startApp.jsx'], from: ['server', 'dev', 'test'] },
 ];
 
 export default defineConfig([

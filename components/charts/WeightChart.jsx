@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { usePalette } from '@/components/ui/usePalette';
@@ -31,12 +31,17 @@ export function WeightChart({ period, alert, events, selectedEntryId, onSelectEn
 		[chart, onSelectEntry],
 	);
 	// Loading the gesture library takes longer than drawing, so it follows the first frame.
-	const isInteractive = useDeferredValue(true, false);
+	const [isInteractive, setIsInteractive] = useState(false);
 	const cursor = chart.points.find((point) => point.entry.id === selectedEntryId);
 
 	return (
 		<View>
-			<View accessible role="img" aria-label={describePeriod(period, unit, today)}>
+			<View
+				accessible
+				role="img"
+				onLayout={() => setIsInteractive(true)}
+				aria-label={describePeriod(period, unit, today)}
+			>
 				<Svg width={width} height={CHART_HEIGHT}>
 					<ChartDrawing
 						chart={chart}

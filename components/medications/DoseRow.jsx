@@ -27,6 +27,7 @@ export const DoseRow = memo(function DoseRow({
 
 	return (
 		<TickRow
+			key={day}
 			name={name}
 			aria-label={`${name}, ${givenLabel || overdueLabel || 'due'}`}
 			record={record}

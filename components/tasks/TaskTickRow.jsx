@@ -8,6 +8,7 @@ import { CATEGORY_ICONS } from './categoryIcons';
 export const TaskTickRow = memo(function TaskTickRow({ task, day, record }) {
 	return (
 		<TickRow
+			key={day}
 			name={task.title}
 			record={record}
 			createRecord={(doneAt) => createCompletion(task, day, doneAt)}

@@ -149,6 +149,10 @@ test.each(['light', 'dark'])('class names resolve to the %s palette', async (sch
 // Last, because the app stays signed out.
 test('signing out clears the secure store and shows Welcome', async () => {
 	await act(async () => router.navigate('/more/settings'));
+	fireEvent.press(await screen.findByRole('radio', { name: 'Ounces' }));
+	await expectText(/\d changes? waiting/);
+	await pressButton('Sign out');
+	await expectText('Sign out before backing up?');
 	await pressButton('Sign out');
 	await expectText('Send code');
 	expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('session', expect.anything());

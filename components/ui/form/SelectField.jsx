@@ -11,6 +11,9 @@ import { Touchable } from '../Touchable';
 import { usePalette } from '../usePalette';
 import { Field } from './Field';
 
+/** The key in `labels` of the option that sets the field to `null`. */
+export const NULL_OPTION = '(none)';
+
 function Option({ item, isSelected, onPress }) {
 	return (
 		<Touchable
@@ -71,9 +74,6 @@ function Select({ label, labels, value, onChange, isInvalid }) {
 		/>
 	);
 }
-
-/** The key in `labels` of the option that sets the field to `null`. */
-export const NULL_OPTION = '(none)';
 
 /** `labels` maps each value to its text. */
 export function SelectField({ labels, children, ...fieldProps }) {
