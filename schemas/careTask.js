@@ -21,5 +21,6 @@ export const careTaskSchema = z.object({
 		.refine(hasUniqueItems, 'Choose each weekday once.'),
 	reminderTime: timeOfDaySchema.nullish(),
 	active: z.boolean(),
+	rescheduledAt: instantSchema.nullish(),
 	createdAt: instantSchema.nullish(),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_LITTER_SIZE } from '../constants/limits.js';
 import { PREGNANCY_START_LABELS, PREGNANCY_STATE_LABELS } from '../constants/options.js';
-import { areDaysOrdered, createEnumSchema, daySchema, idSchema } from './fields.js';
+import { areDaysOrdered, createEnumSchema, daySchema, idSchema, instantSchema } from './fields.js';
 import { acceptTypedNumber, createIntegerSchema } from './typedNumber.js';
 
 const pupCountSchema = acceptTypedNumber(
@@ -20,6 +20,7 @@ export const pregnancySchema = z
 		birthDate: daySchema.nullish(),
 		pupCount: pupCountSchema,
 		stillbornCount: pupCountSchema,
+		rescheduledAt: instantSchema.nullish(),
 		pupIds: z.array(idSchema).max(MAX_LITTER_SIZE),
 	})
 	.refine((pregnancy) => areDaysOrdered(pregnancy.dueFrom, pregnancy.dueTo), {

@@ -19,6 +19,7 @@ import { weightEntrySchema } from './weightEntry.js';
  * - `parentField`: holds the id of the record whose deletion cascades to this one.
  * - `dateField`: the calendar day or instant that lists sort and filter by.
  * - `photoField`: holds one photo key or a list of them.
+ * - `reminderField`: schedules the type's reminder. An edit that changes it sets `rescheduledAt`.
  * - `ownsRecords`: the type can be a parent, so its deletion is final.
  */
 export const RECORD_TYPES = {
@@ -62,9 +63,15 @@ export const RECORD_TYPES = {
 		parentField: 'animalId',
 		dateField: 'date',
 		photoField: 'attachmentKeys',
+		reminderField: 'followUpDate',
 		ownsRecords: true,
 	},
-	careTask: { schema: careTaskSchema, nouns: ['care task', 'care tasks'], ownsRecords: true },
+	careTask: {
+		schema: careTaskSchema,
+		nouns: ['care task', 'care tasks'],
+		reminderField: 'reminderTime',
+		ownsRecords: true,
+	},
 	taskCompletion: {
 		schema: taskCompletionSchema,
 		nouns: ['completed task', 'completed tasks'],
@@ -80,6 +87,7 @@ export const RECORD_TYPES = {
 		schema: pregnancySchema,
 		nouns: ['pregnancy', 'pregnancies'],
 		parentField: 'motherId',
+		reminderField: 'dueFrom',
 		dateField: 'startDate',
 		ownsRecords: true,
 	},
@@ -107,6 +115,10 @@ export function getRecordDate(record) {
 
 export function getPhotoKeys(record) {
 	return [readDeclaredField(record, 'photoField') ?? []].flat();
+}
+
+export function getReminderSchedule(record) {
+	return readDeclaredField(record, 'reminderField');
 }
 
 /** True for a tombstone that no later edit can revive. */

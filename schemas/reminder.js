@@ -26,6 +26,6 @@ export const reminderSchema = z.object({
 	doneDay: daySchema.nullish(),
 	// A reminder with a source is stored only as the owner's changes to what the source implies.
 	sourceTitle: createOptionalTextSchema(MAX_REMINDER_TITLE_LENGTH),
-	sourceSchedule: z.union([daySchema, timeOfDaySchema]).nullish(),
+	sourceSchedule: createOptionalTextSchema(MAX_TITLE_LENGTH),
 	dismissed: z.boolean().nullish(),
 });

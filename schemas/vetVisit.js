@@ -7,6 +7,7 @@ import {
 	createRequiredTextSchema,
 	daySchema,
 	idSchema,
+	instantSchema,
 } from './fields.js';
 import { acceptTypedNumber } from './typedNumber.js';
 
@@ -23,6 +24,7 @@ export const vetVisitSchema = z
 		cost: acceptTypedNumber(z.number(COST_MESSAGE).nonnegative(COST_MESSAGE).nullable()).optional(),
 		followUpDate: daySchema.nullish(),
 		followUpNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
+		rescheduledAt: instantSchema.nullish(),
 		attachmentKeys: createPhotoKeysSchema(MAX_VISIT_PHOTOS),
 	})
 	.refine((visit) => areDaysOrdered(visit.date, visit.followUpDate), {

@@ -1,5 +1,4 @@
-import { endInterruptedCourses } from '../lib/care/courses.js';
-import { getElapsedPeriod } from '../lib/care/doses.js';
+import { listElapsedPeriods } from '../lib/care/doses.js';
 import { addDays, getLocalDay } from '../lib/dates.js';
 import { RECENT_DAY_COUNT } from '../lib/reminders/occurrences.js';
 import { listRecords, selectRecords } from './recordReads.js';
@@ -35,12 +34,6 @@ function listFollowUpVisits(scope, day) {
 	return listMatchingRecords(scope, 'vetVisit', condition, day);
 }
 
-/** See `endInterruptedCourses`. */
-export async function readInterruptedCourses(scope, animal) {
-	const medications = await listRecords(scope, { type: 'medication', parentId: animal.id });
-	return endInterruptedCourses(medications, animal, getLocalDay(scope.currentTime));
-}
-
 export function listBondingSessions(scope, animalId) {
 	return listMatchingRecords(
 		scope,
@@ -63,17 +56,22 @@ export async function listClinics({ connection, ownerId }) {
 
 /** Maps each medication's id to its `{ givenCount, elapsedGivenCount, todayRecords }`. */
 export async function readCourseHistories(scope, medications, today) {
-	const periods = medications.map((medication) => ({
+	const courses = medications.map((medication) => ({
 		id: medication.id,
-		...getElapsedPeriod(medication, today),
+		periods: listElapsedPeriods(medication, today),
 	}));
 	const doses = `FROM records INDEXED BY records_by_parent
-		WHERE owner_id = ?1 AND parent_id = value ->> 'id' AND records.type = 'doseRecord' AND deleted = 0`;
+		WHERE owner_id = ?1 AND parent_id = course.value ->> 'id' AND records.type = 'doseRecord' AND deleted = 0`;
+	// A day's count is capped, so that a surplus dose does not cancel another day's missed one.
+	const periodCount = `SELECT sum(min(daily_count, period.value ->> 'dosesPerDay')) FROM (
+		SELECT count(*) AS daily_count ${doses}
+		AND date >= period.value ->> 'from' AND date < period.value ->> 'before' GROUP BY date
+	)`;
 	const rows = await scope.connection.getAllAsync(
-		`SELECT value ->> 'id' AS medicationId, (SELECT count(*) ${doses}) AS givenCount,
-			(SELECT count(*) ${doses} AND date >= value ->> 'from' AND date < value ->> 'before') AS elapsedGivenCount
-		FROM json_each(?2)`,
-		[scope.ownerId, JSON.stringify(periods)],
+		`SELECT course.value ->> 'id' AS medicationId, (SELECT count(*) ${doses}) AS givenCount,
+			(SELECT total((${periodCount})) FROM json_each(course.value, '$.periods') AS period) AS elapsedGivenCount
+		FROM json_each(?2) AS course`,
+		[scope.ownerId, JSON.stringify(courses)],
 	);
 	const todayRecords = await listRecords(scope, {
 		type: 'doseRecord',

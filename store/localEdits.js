@@ -4,6 +4,7 @@ import { validateRecord } from '../schemas/record.js';
 import {
 	getParentId,
 	getPhotoKeys,
+	getReminderSchedule,
 	isFinalTombstone,
 	RECORD_TYPES,
 } from '../schemas/recordTypes.js';
@@ -24,10 +25,16 @@ function createDeletedError(tombstone) {
 	return new UserFacingError(`This ${noun} has been deleted, so the change can’t be saved.`);
 }
 
+function markRescheduled(record, storedRecord) {
+	if (!storedRecord || record.deleted) return record;
+	const isRescheduled = getReminderSchedule(record) !== getReminderSchedule(storedRecord);
+	return isRescheduled ? { ...record, rescheduledAt: record.updatedAt } : record;
+}
+
 function mergeEdit(edit, storedRecord, correctedTime) {
 	const updatedAt = createUpdatedAt(correctedTime, storedRecord ? [storedRecord.updatedAt] : []);
 	const { record, error } = validateRecord({ ...storedRecord, deleted: false, ...edit, updatedAt });
-	if (!error) return record;
+	if (!error) return markRescheduled(record, storedRecord);
 	if (storedRecord?.deleted) throw createDeletedError(storedRecord);
 	throw new UserFacingError(error.message, { cause: error });
 }

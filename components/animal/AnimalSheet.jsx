@@ -9,7 +9,6 @@ import { SelectField } from '@/components/ui/form/SelectField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { ANIMAL_STATUS_LABELS, COMMON_BREEDS, SEX_LABELS } from '@/constants/options';
-import { useAccount } from '@/context/AccountProvider';
 import { useToday } from '@/context/ClockProvider';
 import { useHerd } from '@/context/HerdProvider';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -18,8 +17,8 @@ import { PARENT_ROLES, stampChangedLinks } from '@/lib/family/parentLinks';
 import { validateFamilyLinks } from '@/lib/family/parentValidation';
 import { getAnimalPath, isArchived } from '@/lib/herd/animalFacts';
 import { capitalizeText } from '@/lib/textFormat';
-import { readInterruptedCourses } from '@/store/careReads';
 import { AnimalField } from './AnimalField';
+import { useInterruptedCoursePrompt } from './useInterruptedCoursePrompt';
 
 /** Clears a link that the family tree ignores as a cycle. A link to an absent parent is kept. */
 function clearIgnoredLinks(herd, animal) {
@@ -31,7 +30,7 @@ function clearIgnoredLinks(herd, animal) {
 }
 
 export function AnimalSheet({ record: animal, groupId }) {
-	const { store } = useAccount();
+	const requestCourseEdits = useInterruptedCoursePrompt();
 	const herd = useHerd();
 	const today = useToday();
 	const { form, id, saveRecord } = useRecordForm({
@@ -63,9 +62,7 @@ export function AnimalSheet({ record: animal, groupId }) {
 
 	async function saveAnimal(values) {
 		const isReturning = animal && isArchived(animal) && !isArchived(values);
-		const courseEdits = isReturning
-			? await store.runQuery((scope) => readInterruptedCourses(scope, animal))
-			: [];
+		const courseEdits = isReturning ? await requestCourseEdits(animal) : [];
 		await saveRecord(
 			{ ...values, ...stampChangedLinks(animal, values, new Date().toISOString()) },
 			courseEdits,

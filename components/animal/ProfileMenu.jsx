@@ -7,19 +7,18 @@ import { DELETE_ACTION, useRecordActions } from '@/components/records/useRecordA
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useOverlays } from '@/components/ui/OverlayHost';
 import { navigateBack } from '@/components/ui/Screen';
-import { useAccount } from '@/context/AccountProvider';
 import { getAnimalPath, isArchived } from '@/lib/herd/animalFacts';
-import { readInterruptedCourses } from '@/store/careReads';
 import { AnimalSheet } from './AnimalSheet';
 import { ArchiveSheet } from './ArchiveSheet';
+import { useInterruptedCoursePrompt } from './useInterruptedCoursePrompt';
 
 export function ProfileMenu({ animal }) {
-	const { store } = useAccount();
+	const requestCourseEdits = useInterruptedCoursePrompt();
 	const { openSheet } = useOverlays();
 	const { createEditAction, deleteWithConfirmation, saveWithToast } = useRecordActions();
 
 	async function unarchiveAnimal() {
-		const courseEdits = await store.runQuery((scope) => readInterruptedCourses(scope, animal));
+		const courseEdits = await requestCourseEdits(animal);
 		await saveWithToast(
 			[{ ...animal, status: 'active', statusDate: null }, ...courseEdits],
 			`${animal.name} is back in your herd`,

@@ -16,7 +16,9 @@ import { createRange } from '@/lib/collections';
 import { formatDay } from '@/lib/dateFormat';
 import { validateSire } from '@/lib/family/parentValidation';
 import {
+	createDefaultPupName,
 	getSeparationDay,
+	listPups,
 	planBirth,
 	planSeparationReminder,
 	validateBirth,
@@ -40,17 +42,13 @@ const formSchema = z.object({
 	),
 });
 
-function getDefaultPupName(index) {
-	return `Pup ${index + 1}`;
-}
-
 /** Records or edits the birth of `pregnancy`. Without one, it records a surprise litter. */
 export function BirthSheet({ mother, pregnancy, separationReminder }) {
 	const { store } = useAccount();
 	const herd = useHerd();
 	const today = useToday();
 	const isNewBirth = pregnancy?.state !== 'born';
-	const { form, id } = useRecordForm({
+	const { form, id, pickChanges } = useRecordForm({
 		type: 'pregnancy',
 		record: pregnancy,
 		extraValues: {
@@ -70,21 +68,21 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 		name: ['birthDate', 'pupCount', 'createsProfiles'],
 	});
 	const pupCount = formSchema.shape.pupCount.safeParse(pupCountText).data ?? 0;
-	const newPupIndexes = createRange(0, pupCount).slice(pregnancy?.pupIds.length);
+	const storedPregnancy = herd.pregnancies.find((stored) => stored.id === id);
+	const profileCount = storedPregnancy ? listPups(herd, storedPregnancy).length : 0;
+	const newPupIndexes = createRange(0, pupCount).slice(profileCount);
 	const offersSeparation =
 		pupCount > 0 && (Boolean(separationReminder) || getSeparationDay(birthDate) >= today);
 
 	function saveBirth({ pups, stillbornCount, fatherId, remindsToSeparate }) {
 		const birth = {
-			birthDate,
-			pupCount,
-			stillbornCount: stillbornCount ?? 0,
-			fatherId: fatherId ?? null,
+			...storedPregnancy,
+			...pickChanges({ birthDate, pupCount, stillbornCount: stillbornCount ?? 0, fatherId }),
 		};
 		const newPups = createsProfiles
 			? newPupIndexes.map((index) => ({
 					...pups[index],
-					name: pups[index].name ?? getDefaultPupName(index),
+					name: pups[index].name ?? createDefaultPupName(mother, index + 1),
 				}))
 			: [];
 		return store.saveRecords([
@@ -92,7 +90,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 				herd,
 				id,
 				mother,
-				pregnancy,
+				pregnancy: storedPregnancy,
 				birth,
 				newPups,
 				savedAt: new Date().toISOString(),
@@ -102,7 +100,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 				mother,
 				isEnabled: offersSeparation && remindsToSeparate,
 				storedReminder: separationReminder,
-				previousBirthDate: pregnancy?.birthDate,
+				previousBirthDate: storedPregnancy?.birthDate,
 			}),
 		]);
 	}
@@ -132,13 +130,13 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 					<Fragment key={index}>
 						<TextField
 							name={`pups.${index}.name`}
-							label={`${getDefaultPupName(index)} name`}
-							placeholder={getDefaultPupName(index)}
+							label={`Pup ${index + 1} name`}
+							placeholder={createDefaultPupName(mother, index + 1)}
 							autoCapitalize="words"
 						/>
 						<SegmentedField
 							name={`pups.${index}.sex`}
-							label={`${getDefaultPupName(index)} sex`}
+							label={`Pup ${index + 1} sex`}
 							labels={PUP_SEX_LABELS}
 							className="-mt-2"
 						/>

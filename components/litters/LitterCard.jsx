@@ -30,7 +30,7 @@ function PregnancyProgress({ pregnancy }) {
 	);
 }
 
-export function LitterCard({ mother, pregnancy }) {
+export function LitterCard({ mother, pregnancy, isMotherExpecting }) {
 	const herd = useHerd();
 	const today = useToday();
 	const { openSheet } = useOverlays();
@@ -57,7 +57,7 @@ export function LitterCard({ mother, pregnancy }) {
 			icon: HeartOff,
 			onPress: () => changeState('lost', 'Marked as lost'),
 		},
-		lost: {
+		lost: !isMotherExpecting && {
 			label: 'Mark as expecting',
 			icon: RotateCcw,
 			onPress: () => changeState('expected', 'Marked as expecting'),

@@ -18,7 +18,9 @@ export function LittersTab({ animal }) {
 		<RecordList
 			animal={animal}
 			items={pregnancies}
-			renderItem={(pregnancy) => <LitterCard mother={animal} pregnancy={pregnancy} />}
+			renderItem={(pregnancy) => (
+				<LitterCard mother={animal} pregnancy={pregnancy} isMotherExpecting={isExpecting} />
+			)}
 			addLabel="Add pregnancy"
 			addSheet={!isExpecting && <PregnancySheet motherId={animal.id} />}
 			emptyState={{

@@ -25,6 +25,7 @@ export function PregnancySheet({ record, motherId = record.motherId }) {
 			startDate: areDaysOrdered(values.startDate, values.birthDate)
 				? validatePastDay(values.startDate, today)
 				: 'This can’t be after the birth.',
+			dueFrom: values.dueTo && !values.dueFrom && 'Choose the earliest date too.',
 			fatherId: validateSire(herd, values.fatherId),
 		}),
 	});

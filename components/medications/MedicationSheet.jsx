@@ -30,7 +30,9 @@ export function MedicationSheet({ record, animalId }) {
 	function fillTimes(text) {
 		const { success, data: dosesPerDay } = medicationSchema.shape.dosesPerDay.safeParse(text);
 		if (!success || dosesPerDay === form.getValues('times').length) return;
-		form.setValue('times', createEvenlySpacedTimes(dosesPerDay), { shouldValidate: true });
+		const times =
+			dosesPerDay === record?.dosesPerDay ? record.times : createEvenlySpacedTimes(dosesPerDay);
+		form.setValue('times', times, { shouldValidate: true });
 	}
 
 	async function saveMedication(fields) {

@@ -4,6 +4,8 @@ import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/context/AccountProvider';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { createLocalDate } from '@/lib/dates';
+import { validateFutureInstant } from '@/lib/dateValidation';
 import { getRecordNoun } from '@/lib/recordText';
 import { createOverride } from '@/lib/reminders/reminders';
 import { daySchema, timeOfDaySchema } from '@/schemas/fields';
@@ -16,7 +18,16 @@ const formSchema = reminderSchema
 export function SourceReminderSheet({ reminder }) {
 	const { store } = useAccount();
 	const { title, day, time } = reminder;
-	const form = useSchemaForm({ schema: formSchema, defaultValues: { title, day, time } });
+	const form = useSchemaForm({
+		schema: formSchema,
+		defaultValues: { title, day, time },
+		validate: (values, currentTime) => ({
+			day:
+				reminder.repeat === 'none' &&
+				(values.day !== day || values.time !== time) &&
+				validateFutureInstant(createLocalDate(values.day, values.time), currentTime),
+		}),
+	});
 
 	function saveReminder(changes) {
 		return store.saveRecords([

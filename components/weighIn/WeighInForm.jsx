@@ -51,6 +51,9 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 		setFocusRequest({ index: 0, isInvalid: true });
 	}
 
+	const weighedCount = listDraftEntries(draft, animals).filter(
+		(entry) => entry.grams !== null,
+	).length;
 	const header = (
 		<>
 			{filters.length > 1 && (
@@ -62,7 +65,7 @@ export function WeighInForm({ initialDraft, initialFilterId, onSaved }) {
 			/>
 			<Caption className="px-1">
 				{joinDetails([
-					`${listDraftEntries(draft, animals).length} of ${animals.length} weighed`,
+					`${weighedCount} of ${animals.length} weighed`,
 					isResumed && !draft.measuredAt
 						? 'Earlier weights keep the time you typed them'
 						: 'Blanks are skipped',

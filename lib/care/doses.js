@@ -76,27 +76,26 @@ export function listDoses(medication, day, doseRecords, currentTime) {
 	return sortByKey([...givenDoses, ...dueDoses], (dose) => dose.time);
 }
 
-/** Returns the days of the course before `today` as `{ from, before }`; `before` is exclusive. */
-export function getElapsedPeriod({ startDate, endDate }, today) {
-	return { from: startDate, before: endDate && endDate < today ? addDays(endDate, 1) : today };
-}
-
-function countScheduledDoses(medication, { from, before }) {
-	let doseCount = 0;
-	let segmentStart = from;
+/** Splits the course's days before `today` by schedule, as `{ from, before, dosesPerDay }`. */
+export function listElapsedPeriods(medication, today) {
+	const { startDate, endDate } = medication;
+	const elapsedEnd = endDate && endDate < today ? addDays(endDate, 1) : today;
+	const periods = [];
 	for (const { lastDay, times } of [...(medication.pastSchedules ?? []), medication]) {
-		const segmentEnd = lastDay && lastDay < before ? addDays(lastDay, 1) : before;
-		if (segmentEnd <= segmentStart) continue;
-		doseCount += countDaysBetween(segmentStart, segmentEnd) * times.length;
-		segmentStart = segmentEnd;
+		const from = periods.at(-1)?.before ?? startDate;
+		const before = lastDay && lastDay < elapsedEnd ? addDays(lastDay, 1) : elapsedEnd;
+		if (from < before) periods.push({ from, before, dosesPerDay: times.length });
 	}
-	return doseCount;
+	return periods;
 }
 
-/** `elapsedGivenCount` counts the doses recorded within `getElapsedPeriod`. */
+/** `elapsedGivenCount` counts the doses recorded within `listElapsedPeriods`. */
 export function countMissedDoses(medication, { elapsedGivenCount, todayRecords }, currentTime) {
 	const today = getLocalDay(currentTime);
-	const scheduledCount = countScheduledDoses(medication, getElapsedPeriod(medication, today));
+	const scheduledCount = listElapsedPeriods(medication, today).reduce(
+		(total, { from, before, dosesPerDay }) => total + countDaysBetween(from, before) * dosesPerDay,
+		0,
+	);
 	const overdueDoses = listDoses(medication, today, todayRecords, currentTime).filter(
 		(dose) => dose.isOverdue,
 	);

@@ -24,7 +24,8 @@ function describeAnimals(prefix, animalIds, { herd }) {
 }
 
 function describeGroup(groupId, { herd }) {
-	return { groupName: herd.groupsById.get(groupId)?.name, groupId };
+	const group = herd.groupsById.get(groupId);
+	return { groupName: group?.name, groupId: group?.id };
 }
 
 /**

@@ -13,7 +13,10 @@ export function validateGroupName(herd, { id, name }) {
 	return namesake ? `You already have a group called ${namesake.name}.` : null;
 }
 
-/** Returns the `edits` that delete `group`, ungroup its members and switch its tasks off, and a `message` saying so. */
+/**
+ * Returns the `edits` that delete `group` and switch its tasks off, and a `message` saying so. Its
+ * members count as ungrouped without an edit, which could beat another phone's offline edit of them.
+ */
 export function planGroupDeletion(group, animals, tasks) {
 	const members = animals.filter((animal) => animal.groupId === group.id);
 	const groupTasks = tasks.filter((task) => task.groupId === group.id);
@@ -28,7 +31,6 @@ export function planGroupDeletion(group, animals, tasks) {
 		message: sentences.filter(Boolean).join(' '),
 		edits: [
 			{ ...group, deleted: true },
-			...members.map(({ type, id }) => ({ type, id, groupId: null })),
 			...groupTasks.map(({ type, id }) => ({ type, id, groupId: null, active: false })),
 		],
 	};

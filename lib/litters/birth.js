@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../../constants/limits.js';
 import { addDays, createLocalDate } from '../dates.js';
 import { validatePastDay } from '../dateValidation.js';
 import { stampChangedLinks } from '../family/parentLinks.js';
@@ -14,8 +15,21 @@ export function createSeparationReminderId(pregnancyId) {
 	return `${pregnancyId}-separation`;
 }
 
+function getPupIdPrefix(pregnancy) {
+	return `${pregnancy.id}-pup-`;
+}
+
+/** Includes the pups that another phone's version of the litter left out of `pupIds`. */
 export function listPups(herd, pregnancy) {
-	return pregnancy.pupIds.map((id) => herd.animalsById.get(id)).filter(Boolean);
+	return herd.animals.filter(
+		({ id }) => pregnancy.pupIds.includes(id) || id.startsWith(getPupIdPrefix(pregnancy)),
+	);
+}
+
+/** "Hazel’s pup 2". The mother's name is shortened to keep within the name limit. */
+export function createDefaultPupName(mother, number) {
+	const suffix = `’s pup ${number}`;
+	return [...mother.name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
 }
 
 /** `pregnancy` is undefined for a surprise litter, and afterwards starts on its birth date. */
@@ -46,7 +60,7 @@ function createPups(litter, mother, newPups, savedAt) {
 	return newPups.map((pup, index) => ({
 		type: 'animal',
 		// Derived, so that saving twice, or on two phones, writes the same pups.
-		id: `${litter.id}-pup-${litter.pupIds.length + index + 1}`,
+		id: `${getPupIdPrefix(litter)}${litter.pupIds.length + index + 1}`,
 		...pup,
 		...parents,
 		...stampChangedLinks(null, parents, savedAt),
@@ -61,7 +75,7 @@ function createPups(litter, mother, newPups, savedAt) {
 /** Carries a corrected birth date or sire to the existing pups that still have the old one. */
 function correctPups(herd, pregnancy, litter, savedAt) {
 	const changedFields = ['birthDate', 'fatherId'].filter(
-		(field) => (pregnancy[field] ?? null) !== litter[field],
+		(field) => (pregnancy[field] ?? null) !== (litter[field] ?? null),
 	);
 	const pups = listPups(herd, pregnancy);
 	return pups.flatMap((pup) => {
@@ -87,6 +101,7 @@ export function planBirth({ herd, id, mother, pregnancy, birth, newPups, savedAt
 		...birth,
 		state: 'born',
 	};
+	litter.pupIds = [...new Set([...litter.pupIds, ...listPups(herd, litter).map((pup) => pup.id)])];
 	const pups = createPups(litter, mother, newPups, savedAt);
 	return [
 		{ ...litter, pupIds: [...litter.pupIds, ...pups.map((pup) => pup.id)] },

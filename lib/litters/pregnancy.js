@@ -7,7 +7,7 @@ const MAX_GESTATION_DAYS = 72;
 
 /** A mating fixes the window. A noticed pregnancy has only what the owner entered. */
 export function getDueWindow({ startKind, startDate, dueFrom = null, dueTo = null }) {
-	if (startKind === 'noticed') return { dueFrom: dueFrom ?? dueTo, dueTo };
+	if (startKind === 'noticed') return { dueFrom, dueTo };
 	return {
 		dueFrom: addDays(startDate, MIN_GESTATION_DAYS),
 		dueTo: addDays(startDate, MAX_GESTATION_DAYS),

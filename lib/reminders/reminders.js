@@ -8,32 +8,26 @@ function getStoredSchedule({ fireAt, time }) {
 	return { day: getLocalDay(fireAt), time: time ?? getLocalTimeOfDay(fireAt) };
 }
 
-/** The part of the source that decides when its reminder fires. */
-function getSourceSchedule({ repeat, day, time }) {
-	return repeat === 'none' ? day : time;
+/** Differs after the source is rescheduled, also when it returns to an earlier date or time. */
+function getSourceSchedule({ repeat, day, time, source }) {
+	return `${repeat === 'none' ? day : time}/${source.rescheduledAt ?? 'initial'}`;
 }
 
-/**
- * The owner's title always stays. Their date and time stay until the source is rescheduled, which also
- * makes a one-off reminder new again: neither done nor deleted.
- */
+/** The owner's title always stays. Their other changes stay until the source is rescheduled. */
 function applyOverride(original, override) {
 	const reminder = { ...original, original, done: false, dismissed: false };
 	if (!override) return reminder;
 
-	const isOneOff = original.repeat === 'none';
 	const title = override.title === override.sourceTitle ? original.title : override.title;
-	const dismissed = Boolean(override.dismissed);
-	if (override.sourceSchedule !== getSourceSchedule(original)) {
-		return { ...reminder, title, dismissed: dismissed && !isOneOff };
-	}
+	if (override.sourceSchedule !== getSourceSchedule(original)) return { ...reminder, title };
+
 	const { day, time } = getStoredSchedule(override);
 	return {
 		...reminder,
 		title,
-		dismissed,
+		dismissed: Boolean(override.dismissed),
 		done: override.done,
-		day: isOneOff ? day : original.day,
+		day: original.repeat === 'none' ? day : original.day,
 		time,
 	};
 }

@@ -119,6 +119,32 @@ test('a deleted task reminder can be brought back', async ({ app }) => {
 	await app.expectText('18:00 · Daily');
 });
 
+test('setting a task’s reminder again undoes its deletion', async ({ app, page }) => {
+	await app.openSignedIn({
+		records: [createRecord('careTask', { reminderTime: '09:00' })],
+		path: '/reminders',
+	});
+	await app.chooseMenuItem('Hay', 'Delete');
+	await app.openMoreItem('Care tasks');
+	for (const buttonName of ['Clear reminder', 'Reminder: None']) {
+		await app.chooseMenuItem('Hay', 'Edit');
+		await app.tapButton(buttonName);
+		await app.saveSheet();
+	}
+	await expect.poll(() => listScheduledTitles(page)).toContain('Hay');
+});
+
+test('an animal that returns to the herd can carry on its medication', async ({ app }) => {
+	const records = [
+		{ ...biscuit, status: 'rehomed', statusDate: '2027-01-05' },
+		createRecord('medication'),
+	];
+	await app.openSignedIn({ records, path: '/animals/animal?tab=meds' });
+	await app.chooseMenuItem('Biscuit', 'Return to herd');
+	await app.tapButton('Carry on');
+	await expect(app.getControl('checkbox', /20:00, due/)).toBeVisible();
+});
+
 test.describe('with notifications denied', () => {
 	test.use({ permissions: [] });
 

@@ -58,6 +58,17 @@ test('a surprise litter is recorded in one go, with its separation reminder', as
 	await expect(app.getControl('heading', '28 Jan')).toBeVisible();
 });
 
+test('raising the pup count of a saved birth adds only the new profile', async ({ app, page }) => {
+	await app.openSignedIn({ records: [biscuit], path: LITTERS_PATH });
+	await app.tapButton('Record a surprise litter');
+	await app.fillField('Live pups', '2');
+	await app.saveSheet();
+	await app.chooseMenuItem('Born', 'Edit birth and pups');
+	await app.fillField('Live pups', '3');
+	await app.saveSheet();
+	await expect(page.getByRole('button', { name: /^Biscuit’s pup/ })).toHaveCount(3);
+});
+
 test('making a son his own father’s father is blocked as a loop', async ({ app }) => {
 	await app.openSignedIn({ records: [mochi, pip], path: '/animals/mochi' });
 	await app.chooseMenuItem('Mochi', 'Edit');

@@ -157,6 +157,19 @@ describe('the report', () => {
 		).toContain('Until 1 Jun 2026: 0.1 ml once a day');
 	});
 
+	test('does not let surplus doses on one day hide another day’s missed dose', async () => {
+		const medication = createRecord('medication', {
+			id: 'medication',
+			dosesPerDay: 1,
+			times: ['20:00'],
+			startDate: '2026-05-31',
+		});
+		const doses = [1, 2].map((slot) => createRecord('doseRecord', { slot }));
+		expect(await exportText([animal, medication, ...doses], { format: 'pdf' })).toContain(
+			'2 doses given · 1 missed',
+		);
+	});
+
 	test('contains the weight warning', async () => {
 		const weights = [
 			createRecord('weightEntry', { measuredAt: '2026-05-25T09:00:00Z' }),

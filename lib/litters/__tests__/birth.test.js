@@ -71,3 +71,9 @@ test('the pup count cannot fall below the number of profiles', () => {
 		).pupCount,
 	).toMatch('1 pup profile');
 });
+
+test('a new pup never takes the id of one that is missing from pupIds', () => {
+	const [, pup] = planBirth(options);
+	const [litter] = planBirth({ ...options, herd: buildHerd({ animals: [mother, pup] }) });
+	expect(litter.pupIds).toEqual(['litter-pup-1', 'litter-pup-2']);
+});
