@@ -53,7 +53,7 @@ export function BirthSheet({ mother, pregnancy, separationReminder }) {
 		record: pregnancy,
 		extraValues: {
 			birthDate: pregnancy?.birthDate ?? today,
-			createsProfiles: isNewBirth,
+			createsProfiles: isNewBirth || listPups(herd, pregnancy).length === pregnancy.pupCount,
 			remindsToSeparate: isNewBirth || Boolean(separationReminder),
 			pups: createRange(0, MAX_LITTER_SIZE).map(() => ({ name: '', sex: 'unknown' })),
 		},
