@@ -1,6 +1,7 @@
 // Tests of everything that runs in Node, as native ES modules. See also jest.native.config.js.
 export default {
 	watchman: false,
+	maxWorkers: 2,
 	testTimeout: 60_000,
 	testEnvironment: './test/support/timeZoneEnvironment.cjs',
 	testMatch: ['**/*.test.js'],

@@ -31,6 +31,7 @@ function createProject(platform) {
 
 export default {
 	watchman: false,
+	maxWorkers: 2,
 	testTimeout: 180_000,
 	projects: [createProject('ios'), createProject('android')],
 };

@@ -118,7 +118,7 @@ test('an open form keeps a change that synced meanwhile', async ({ app, page, se
 		email: owner.email,
 		records: [{ ...records[0], sex: 'male', updatedAt: new Date().toISOString() }],
 	});
-	await page.clock.fastForward('01:00');
+	await page.evaluate(() => window.dispatchEvent(new Event('online')));
 	await app.expectText(/^Male$/);
 	await app.saveSheet();
 	await expect(app.getButton('Clover Male')).toBeVisible();

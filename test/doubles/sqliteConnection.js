@@ -9,7 +9,7 @@ export async function openSqliteConnection({ beforeStatement = () => {} } = {}) 
 	const database = new Database();
 	return {
 		async execAsync(sql) {
-			database.exec(sql);
+			database.run(sql);
 		},
 		async runAsync(sql, parameters) {
 			beforeStatement(sql);
@@ -24,12 +24,12 @@ export async function openSqliteConnection({ beforeStatement = () => {} } = {}) 
 			return rows;
 		},
 		async withTransactionAsync(operation) {
-			database.exec('BEGIN');
+			database.run('BEGIN');
 			try {
 				await operation();
-				database.exec('COMMIT');
+				database.run('COMMIT');
 			} catch (error) {
-				database.exec('ROLLBACK');
+				database.run('ROLLBACK');
 				throw error;
 			}
 		},
