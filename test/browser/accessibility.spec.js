@@ -10,6 +10,14 @@ const SCREENSHOT_SIZES = [
 	{ width: 390, height: 844 },
 ];
 
+async function switchTheme(page, colorScheme) {
+	await page.emulateMedia({ colorScheme });
+	// Media query listeners run in the next frame.
+	await page.evaluate(
+		() => new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body)),
+	);
+}
+
 async function waitForStableScreen(page) {
 	await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 	// A sheet gets its role when it has finished sliding in.
@@ -42,19 +50,20 @@ async function saveScreenshots(page, name) {
 	}
 }
 
-for (const colorScheme of ['light', 'dark']) {
-	for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-		test(`the ${colorScheme} screens of ${tourName} have no serious axe violation`, async ({
-			app,
-			page,
-		}) => {
-			test.slow();
-			await page.emulateMedia({ colorScheme });
-			await runTour(app, async (screenName) => {
+for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
+	test(`the screens of ${tourName} have no serious axe violation in either theme`, async ({
+		app,
+		page,
+	}) => {
+		test.slow();
+		await runTour(app, async (screenName) => {
+			for (const colorScheme of ['dark', 'light']) {
+				const name = `${screenName}-${colorScheme}`;
+				await switchTheme(page, colorScheme);
 				await waitForStableScreen(page);
-				expect.soft(await listSeriousViolations(page, colorScheme), screenName).toEqual([]);
-				if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, `${screenName}-${colorScheme}`);
-			});
+				expect.soft(await listSeriousViolations(page, colorScheme), name).toEqual([]);
+				if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
+			}
 		});
-	}
+	});
 }

@@ -1,7 +1,9 @@
+import { createRange } from '../../lib/collections.js';
 import { runSimulation } from './simulation.js';
 
-const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 60);
-const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
+// sql.js fails after opening about 16,000 databases, so one process runs at most 4,000 seeds.
+const [firstSeed, lastSeed] = (process.env.SIMULATION_SEEDS ?? '1-60').split('-').map(Number);
+const seeds = createRange(firstSeed, lastSeed - firstSeed + 1);
 
 test.each(seeds)(
 	'three unreliable phones converge without losing a write (seed %i)',
