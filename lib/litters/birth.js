@@ -97,8 +97,8 @@ export function planBirth({ herd, id, mother, pregnancy, birth, newPups, savedAt
 		motherId: mother.id,
 		pupIds: [],
 		...pregnancy,
-		...start,
 		...birth,
+		...start,
 		state: 'born',
 	};
 	litter.pupIds = [...new Set([...litter.pupIds, ...listPups(herd, litter).map((pup) => pup.id)])];

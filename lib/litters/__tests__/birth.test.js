@@ -77,3 +77,13 @@ test('a new pup never takes the id of one that is missing from pupIds', () => {
 	const [litter] = planBirth({ ...options, herd: buildHerd({ animals: [mother, pup] }) });
 	expect(litter.pupIds).toEqual(['litter-pup-1', 'litter-pup-2']);
 });
+
+test('a surprise litter’s start follows its corrected birth date', () => {
+	const [litter] = planBirth({ ...options, pregnancy: undefined });
+	const [corrected] = planBirth({
+		...options,
+		pregnancy: litter,
+		birth: { ...litter, birthDate: '2027-05-02' },
+	});
+	expect(corrected.startDate).toBe('2027-05-02');
+});
