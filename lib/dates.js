@@ -1,3 +1,5 @@
+import { subMonths } from 'date-fns/subMonths';
+
 // A "day" is a `YYYY-MM-DD` calendar day, a "time of day" is wall-clock `HH:mm`, and an "instant" is
 // an ISO string, a Date or epoch milliseconds. Conversions between them use the local time zone.
 
@@ -55,6 +57,10 @@ function getDayNumber(day) {
 
 export function addDays(day, dayCount) {
 	return new Date((getDayNumber(day) + dayCount) * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function subtractMonths(day, monthCount) {
+	return getLocalDay(subMonths(createLocalDate(day), monthCount));
 }
 
 /** Negative when `toDay` precedes `fromDay`. */

@@ -1,3 +1,4 @@
+import { runOwnerWrite } from './ownerWrites.js';
 import { selectRecords } from './recordReads.js';
 
 // The queue of edits. An entry is `waiting` until a push is answered, `acknowledged` until a pull
@@ -7,16 +8,11 @@ const QUEUED_RECORDS = `pending_edits CROSS JOIN records
 	WHERE pending_edits.owner_id = ? AND state = ?
 	AND records.owner_id = pending_edits.owner_id AND records.id = record_id`;
 
-async function updateQueue(scope, sql, parameters = []) {
-	const { changes } = await scope.connection.runAsync(sql, [scope.ownerId, ...parameters]);
-	if (changes > 0) scope.reportChange('pendingEdit');
-	return changes;
-}
-
 /** `entries` holds `[recordId, updatedAt of the replaced version or null]`. */
 export function enqueueEdits(scope, entries) {
-	return updateQueue(
+	return runOwnerWrite(
 		scope,
+		'pendingEdit',
 		`INSERT INTO pending_edits (owner_id, record_id, previous_versions)
 		SELECT ?, value ->> 0, json_array(value ->> 1) FROM json_each(?) WHERE true
 		ON CONFLICT DO UPDATE SET state = 'waiting', error = NULL,
@@ -26,25 +22,28 @@ export function enqueueEdits(scope, entries) {
 }
 
 export function enqueueAllRecords(scope) {
-	return updateQueue(
+	return runOwnerWrite(
 		scope,
+		'pendingEdit',
 		`INSERT INTO pending_edits (owner_id, record_id) SELECT owner_id, id FROM records WHERE owner_id = ?
 		ON CONFLICT DO UPDATE SET state = 'waiting', error = NULL`,
 	);
 }
 
-/** Moves the entries in `state` back to `waiting`, and returns their count. */
+/** Moves the entries in `state` back to `waiting`. */
 export function requeueEdits(scope, state) {
-	return updateQueue(
+	return runOwnerWrite(
 		scope,
+		'pendingEdit',
 		"UPDATE pending_edits SET state = 'waiting', error = NULL WHERE owner_id = ? AND state = ?",
 		[state],
 	);
 }
 
 export function setEditState(scope, recordIds, state, errorMessage = null) {
-	return updateQueue(
+	return runOwnerWrite(
 		scope,
+		'pendingEdit',
 		`UPDATE pending_edits SET state = ?3, error = ?4
 		WHERE owner_id = ?1 AND record_id IN (SELECT value FROM json_each(?2))`,
 		[JSON.stringify(recordIds), state, errorMessage],
@@ -52,8 +51,9 @@ export function setEditState(scope, recordIds, state, errorMessage = null) {
 }
 
 export function clearEdits(scope, recordIds) {
-	return updateQueue(
+	return runOwnerWrite(
 		scope,
+		'pendingEdit',
 		'DELETE FROM pending_edits WHERE owner_id = ? AND record_id IN (SELECT value FROM json_each(?))',
 		[JSON.stringify(recordIds)],
 	);

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from '../lib/dates.js';
+import { runOwnerWrite } from './ownerWrites.js';
 
 // One row for each photo file on this phone. A photo is a `draft` until a saved record references
 // it, then `waiting` until it is `uploaded`, or `failed` when the server refuses it.
@@ -9,19 +10,15 @@ const REFERENCED_KEYS = `SELECT reference.value AS key
 	FROM records INDEXED BY records_with_photos, json_each(photo_keys) AS reference
 	WHERE records.owner_id = ?1 AND photo_keys IS NOT NULL`;
 
-async function updatePhotos(scope, sql, parameters = []) {
-	const { changes } = await scope.connection.runAsync(sql, [scope.ownerId, ...parameters]);
-	if (changes > 0) scope.reportChange('photo');
-}
-
 async function selectKeys({ connection, ownerId }, sql, parameters = []) {
 	const rows = await connection.getAllAsync(sql, [ownerId, ...parameters]);
 	return rows.map((row) => row.key);
 }
 
 export function insertPhoto(scope, key, state) {
-	return updatePhotos(
+	return runOwnerWrite(
 		scope,
+		'photo',
 		'INSERT OR REPLACE INTO photos (owner_id, key, state, created_at) VALUES (?, ?, ?, ?)',
 		[key, state, scope.currentTime],
 	);
@@ -29,8 +26,9 @@ export function insertPhoto(scope, key, state) {
 
 /** Without `keys` or `fromState`, that condition matches every photo. */
 export function setPhotoState(scope, { keys, fromState = null, state, errorMessage = null }) {
-	return updatePhotos(
+	return runOwnerWrite(
 		scope,
+		'photo',
 		`UPDATE photos SET state = ?2, error = ?3 WHERE owner_id = ?1 AND (?4 IS NULL OR state = ?4)
 		AND (?5 IS NULL OR key IN (SELECT value FROM json_each(?5)))`,
 		[state, errorMessage, fromState, keys ? JSON.stringify(keys) : null],
@@ -38,7 +36,7 @@ export function setPhotoState(scope, { keys, fromState = null, state, errorMessa
 }
 
 export function deletePhotoRow(scope, key) {
-	return updatePhotos(scope, 'DELETE FROM photos WHERE owner_id = ? AND key = ?', [key]);
+	return runOwnerWrite(scope, 'photo', 'DELETE FROM photos WHERE owner_id = ? AND key = ?', [key]);
 }
 
 /** Returns `null` when the file is not on this phone. */

@@ -63,7 +63,7 @@ async function listTransfers(scope) {
 
 /**
  * Deletes, uploads and downloads photos to match the records. It stops early when `shouldYield()`, so
- * that edits do not wait behind photos. One photo's error is thrown after the others have been tried.
+ * that edits do not wait behind photos. It continues past an error, up to `MAX_FAILED_TRANSFERS`.
  */
 export async function syncPhotos(context) {
 	await requeueLostPhotos(context);

@@ -1,6 +1,12 @@
 import { createRange } from '../collections.js';
 import { formatDay } from '../dateFormat.js';
-import { addDays, createTimeOfDay, getLocalDay, MINUTES_PER_DAY } from '../dates.js';
+import {
+	addDays,
+	createTimeOfDay,
+	getLocalDay,
+	MINUTES_PER_DAY,
+	shiftTimeOfDay,
+} from '../dates.js';
 import { isArchived } from '../herd/animalFacts.js';
 import { formatCount, formatNumber } from '../textFormat.js';
 
@@ -8,11 +14,10 @@ import { formatCount, formatNumber } from '../textFormat.js';
 const FIRST_DOSE_HOURS = { 1: 8, 2: 8, 3: 7, 4: 5, 5: 4, 6: 3 };
 
 export function createEvenlySpacedTimes(dosesPerDay) {
-	return Array.from({ length: dosesPerDay }, (_, index) => {
-		const minuteOfDay =
-			FIRST_DOSE_HOURS[dosesPerDay] * 60 + (index * MINUTES_PER_DAY) / dosesPerDay;
-		return createTimeOfDay(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
-	});
+	const firstTime = createTimeOfDay(FIRST_DOSE_HOURS[dosesPerDay], 0);
+	return createRange(0, dosesPerDay).map((index) =>
+		shiftTimeOfDay(firstTime, (index * MINUTES_PER_DAY) / dosesPerDay),
+	);
 }
 
 /** Returns `upcoming`, `active` or `finished`. Both ends of the course are inclusive. */

@@ -1,6 +1,5 @@
-import { subMonths } from 'date-fns/subMonths';
 import { RECORD_TYPES } from '../../schemas/recordTypes.js';
-import { createLocalDate, getLocalDay } from '../dates.js';
+import { subtractMonths } from '../dates.js';
 import { capitalizeText } from '../textFormat.js';
 
 // A `selection` is `{ animalId, types, firstDay, lastDay, format }`. A `null` id or day means all.
@@ -33,7 +32,7 @@ export function resolveSelection({ period, ...selection }, today) {
 	if (period === 'all') return { ...selection, firstDay: null, lastDay: null };
 	return {
 		...selection,
-		firstDay: getLocalDay(subMonths(createLocalDate(today), PERIOD_MONTHS[period])),
+		firstDay: subtractMonths(today, PERIOD_MONTHS[period]),
 		lastDay: today,
 	};
 }

@@ -1,6 +1,5 @@
-import { subMonths } from 'date-fns/subMonths';
 import { formatDay } from '../dateFormat.js';
-import { addDays, createLocalDate, getLocalDay } from '../dates.js';
+import { addDays, createLocalDate, getLocalDay, subtractMonths } from '../dates.js';
 import { formatCount } from '../textFormat.js';
 import { formatWeight, formatWeightChange } from './units.js';
 
@@ -37,11 +36,10 @@ export function selectPeriod(sortedEntries, firstDay, lastDay) {
 
 /** Selects a key of `WEIGHT_RANGE_LABELS`, counting back from `endDay`. `sortedEntries` is not empty. */
 export function selectRange(sortedEntries, range, endDay) {
-	const firstDay = getLocalDay(
+	const firstDay =
 		range === 'all'
-			? sortedEntries[0].measuredAt
-			: subMonths(createLocalDate(endDay), RANGE_MONTHS[range]),
-	);
+			? getLocalDay(sortedEntries[0].measuredAt)
+			: subtractMonths(endDay, RANGE_MONTHS[range]);
 	const latestDay = getLocalDay(sortedEntries.at(-1).measuredAt);
 	return selectPeriod(sortedEntries, firstDay, latestDay > endDay ? latestDay : endDay);
 }
